@@ -1,0 +1,18 @@
+import type { ThemePreference } from '../domain/types';
+import type { Unsubscribe } from './Unsubscribe';
+
+/** The operating system's side of the running app. */
+export interface AppHost {
+  readonly appVersion: string;
+  /** False during a background launch and while the app is suspended. */
+  isInForeground(): boolean;
+  /** System prompts, which make the app inactive without hiding it, are not reported. */
+  onForegroundChange(listener: (isInForeground: boolean) => void): Unsubscribe;
+  /** Takes over Android's back button. The newest listener alone is called. */
+  onBackPress(listener: () => void): Unsubscribe;
+  /** Makes the keyboard, native pickers and `useColorScheme` follow `preference`. */
+  applyTheme(preference: ThemePreference): void;
+  hideSplashScreen(): void;
+  /** Restarts the JavaScript runtime. */
+  reloadApp(): Promise<void>;
+}

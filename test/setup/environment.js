@@ -1,0 +1,15 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+// Tests see a copy of process.env, so only the environment can change the time zone of Date.
+module.exports = class TimeZoneEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.setTimeZone = (timeZone) => {
+      process.env.TZ = timeZone;
+    };
+  }
+
+  handleTestEvent(event) {
+    if (event.name === 'setup' || event.name === 'test_start') process.env.TZ = 'Europe/Berlin';
+  }
+};
