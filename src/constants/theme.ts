@@ -8,6 +8,7 @@ const LIGHT_COLORS = {
   raised: '#FFFFFF',
   outline: '#8793A1',
   scrim: 'rgba(16, 19, 23, 0.4)',
+  switchThumb: '#FFFFFF',
   onAccent: '#FFFFFF',
   accent: '#0072B1',
   accentTint: '#E1F3FC',
@@ -38,6 +39,7 @@ const DARK_COLORS: ThemeColors = {
   raised: '#3A424E',
   outline: '#6F7B89',
   scrim: 'rgba(0, 0, 0, 0.55)',
+  switchThumb: '#FFFFFF',
   onAccent: '#04202E',
   accent: '#3CC0F5',
   accentTint: '#12303F',
@@ -103,6 +105,7 @@ export const TYPOGRAPHY = {
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 15, lineHeight: 21 },
   button: { fontFamily: FONT_FAMILIES.semibold, fontSize: 15, lineHeight: 20 },
   control: { fontFamily: FONT_FAMILIES.semibold, fontSize: 14, lineHeight: 18 },
+  toast: { fontFamily: FONT_FAMILIES.medium, fontSize: 14, lineHeight: 18 },
   label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 13, lineHeight: 18 },
   metadata: { fontFamily: FONT_FAMILIES.medium, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: FONT_FAMILIES.semibold, fontSize: 12, lineHeight: 16 },
@@ -121,3 +124,14 @@ export const ADD_BUTTON_SIZE = 58;
 
 /** Bottom padding that lets the last row of a tab scroll clear of the add button. */
 export const LIST_END_PADDING = ADD_BUTTON_SIZE + 2 * SPACING.page;
+
+export const MAX_FONT_SCALE = 2;
+
+/** For text in cells of a fixed width: month days, segments and tab labels. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
+export const SHADOWS = {
+  card: '0 1px 2px rgba(16, 19, 23, 0.05)',
+  raised: '0 1px 4px rgba(16, 19, 23, 0.14)',
+  floating: '0 8px 24px rgba(16, 19, 23, 0.16)',
+} as const;
