@@ -1,0 +1,19 @@
+import { createSlice } from '@reduxjs/toolkit';
+import type { PayloadAction } from '@reduxjs/toolkit';
+import { getRecentAlerts } from '../../domain/arrivalAlerts';
+import { createInitialData } from '../../domain/presets';
+import type { AlertLog } from '../../domain/types';
+
+export const alertLogSlice = createSlice({
+  name: 'alertLog',
+  initialState: createInitialData().alertLog,
+  reducers: {
+    /** Appends the entry and prunes those whose cooldown has ended. */
+    alertLogged: (state, { payload: entry }: PayloadAction<AlertLog>) => [
+      ...getRecentAlerts(state, Date.parse(entry.firedAt)),
+      entry,
+    ],
+  },
+});
+
+export const { alertLogged } = alertLogSlice.actions;

@@ -1,0 +1,64 @@
+import { createSlice } from '@reduxjs/toolkit';
+import type { PayloadAction } from '@reduxjs/toolkit';
+import type { LocalePreferences } from '../../domain/types';
+import type { Permission, PermissionName } from '../../services/PermissionGateway';
+
+export type Feature = 'location' | 'alerts' | 'calendar' | 'reminders';
+
+/** Why a feature was switched off: a missing permission, or a fault of the device. */
+export type FeatureBlocker = PermissionName | 'approximateLocation' | 'regionRegistration';
+
+/** What the app knows about the device at the moment. Never stored. */
+export interface DeviceState {
+  nowMs: number;
+  isInForeground: boolean;
+  /** Rises each time the app comes to the foreground. Effects depend on it to run on resume. */
+  resumeCount: number;
+  isOnline: boolean;
+  isLocating: boolean;
+  locale: LocalePreferences;
+  timeZone: string | null;
+  launchTimeZone: string | null;
+  /** A permission is absent until it has been read. */
+  permissions: Partial<Record<PermissionName, Permission>>;
+  featureBlockers: Partial<Record<Feature, FeatureBlocker>>;
+}
+
+const initialState: DeviceState = {
+  nowMs: 0,
+  isInForeground: false,
+  resumeCount: 0,
+  isOnline: true,
+  isLocating: false,
+  locale: { uses24HourClock: true, firstWeekday: 1 },
+  timeZone: null,
+  launchTimeZone: null,
+  permissions: {},
+  featureBlockers: {},
+};
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState,
+  reducers: {
+    deviceChanged(state, action: PayloadAction<Partial<DeviceState>>) {
+      Object.assign(state, action.payload);
+    },
+    foregroundRead(state, { payload: isInForeground }: PayloadAction<boolean>) {
+      if (isInForeground && !state.isInForeground) state.resumeCount += 1;
+      state.isInForeground = isInForeground;
+    },
+    permissionsRead(state, action: PayloadAction<DeviceState['permissions']>) {
+      Object.assign(state.permissions, action.payload);
+    },
+    featureBlocked(state, action: PayloadAction<{ feature: Feature; blocker: FeatureBlocker }>) {
+      state.featureBlockers[action.payload.feature] = action.payload.blocker;
+    },
+    featureUnblocked(state, action: PayloadAction<Feature>) {
+      delete state.featureBlockers[action.payload];
+    },
+  },
+});
+
+export const { deviceChanged, foregroundRead, permissionsRead, featureBlocked, featureUnblocked } =
+  deviceSlice.actions;

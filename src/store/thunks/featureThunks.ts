@@ -1,0 +1,105 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { PERMISSION_NAMES } from '../../services/PermissionGateway';
+import {
+  FEATURE_PERMISSIONS,
+  FEATURE_SETTINGS,
+  FEATURES,
+  findFeatureBlocker,
+} from '../featureRequirements';
+import type { RootState } from '../rootReducer';
+import { selectCurrentPlace } from '../selectors/placeSelectors';
+import { overrideCleared, overrideSet } from '../slices/contextStateSlice';
+import { featureBlocked, featureUnblocked, permissionsRead } from '../slices/deviceSlice';
+import type { Feature } from '../slices/deviceSlice';
+import { settingsChanged } from '../slices/settingsSlice';
+import type { AppThunk } from '../types';
+import { syncRegions } from './alertThunks';
+import { listCalendars } from './calendarThunks';
+import { obtainPermission } from './permissionThunks';
+
+function createEnableActions(state: RootState, feature: Feature): UnknownAction[] {
+  const enableAction = settingsChanged({ [FEATURE_SETTINGS[feature]]: true });
+  const startsLocation =
+    feature === 'location' || (feature === 'alerts' && !state.settings.locationEnabled);
+  return startsLocation
+    ? [enableAction, settingsChanged({ locationEnabled: true }), overrideCleared()]
+    : [enableAction];
+}
+
+function createDisableActions(state: RootState, feature: Feature): UnknownAction[] {
+  if (feature !== 'location') return [settingsChanged({ [FEATURE_SETTINGS[feature]]: false })];
+  const { place, manualUntil } = selectCurrentPlace(state);
+  return [
+    settingsChanged({ locationEnabled: false, alertsEnabled: false }),
+    overrideSet({ placeId: place?.id ?? null, until: manualUntil }),
+  ];
+}
+
+/** Prompts for each missing permission, and resolves to whether `feature` has all that it needs. */
+function obtainFeaturePermissions(feature: Feature): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const getBlocker = () => findFeatureBlocker(feature, getState().device.permissions);
+    for (const name of FEATURE_PERMISSIONS[feature]) {
+      const isGranted = await dispatch(obtainPermission(name));
+      if (!isGranted || (name === 'location' && getBlocker() === 'approximateLocation')) break;
+    }
+    const blocker = getBlocker();
+    dispatch(blocker ? featureBlocked({ feature, blocker }) : featureUnblocked(feature));
+    return blocker === null;
+  };
+}
+
+/**
+ * Resolves to whether `feature` is now on; if not, `device.featureBlockers` holds the reason.
+ * Location starts automatic mode, alerts need Location, and the overlay selects every calendar.
+ */
+export function enableFeature(feature: Feature): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { commitChange }) => {
+    if (!(await dispatch(obtainFeaturePermissions(feature)))) return false;
+    const calendars = feature === 'calendar' ? await dispatch(listCalendars()) : null;
+    await commitChange((state) => [
+      ...createEnableActions(state, feature),
+      ...(calendars ? [settingsChanged({ calendarIds: calendars.map(({ id }) => id) })] : []),
+    ]);
+    if (feature === 'alerts') await dispatch(syncRegions());
+    return getState().settings[FEATURE_SETTINGS[feature]];
+  };
+}
+
+/** Switching Location off keeps the current place as a manual one and switches alerts off. */
+export function disableFeature(feature: Feature): AppThunk {
+  return async (dispatch, _getState, { commitChange }) => {
+    await commitChange((state) => createDisableActions(state, feature));
+    await dispatch(syncRegions());
+  };
+}
+
+export function readPermissions(): AppThunk {
+  return async (dispatch, _getState, { services }) => {
+    const entries = await Promise.all(
+      PERMISSION_NAMES.map(async (name) => [
+        name,
+        await services.permissionGateway.getPermission(name),
+      ]),
+    );
+    dispatch(permissionsRead(Object.fromEntries(entries)));
+  };
+}
+
+/** Reads the permissions, switches off each feature that lost one, and registers the regions. */
+export function reconcileFeatures(): AppThunk {
+  return async (dispatch, getState) => {
+    await dispatch(readPermissions());
+    for (const feature of FEATURES) {
+      const { settings, device } = getState();
+      const blocker = findFeatureBlocker(feature, device.permissions);
+      if (blocker === null && device.featureBlockers[feature] !== 'regionRegistration') {
+        dispatch(featureUnblocked(feature));
+      } else if (blocker !== null && settings[FEATURE_SETTINGS[feature]]) {
+        dispatch(featureBlocked({ feature, blocker }));
+        await dispatch(disableFeature(feature));
+      }
+    }
+    await dispatch(syncRegions());
+  };
+}
