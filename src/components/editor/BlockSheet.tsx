@@ -1,0 +1,96 @@
+import { addHours } from 'date-fns/addHours';
+import { startOfHour } from 'date-fns/startOfHour';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatDuration } from '../../domain/dateLabels';
+import { toInstant } from '../../domain/dates';
+import { validateBlockMinutes } from '../../domain/taskSchema';
+import type { DateValue, Task } from '../../domain/types';
+import { useAppSelector } from '../../hooks/useAppStore';
+import type { Block } from '../../hooks/useTaskForm';
+import { selectNowMs } from '../../store/selectors/deviceSelectors';
+import { DateSheet } from '../dates/DateSheet';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+import { GroupLabel } from '../ui/GroupLabel';
+import { RevealedInput } from '../ui/RevealedInput';
+import { TextField } from '../ui/TextField';
+
+const PRESET_MINUTES = [15, 30, 60, 120];
+const DEFAULT_MINUTES = 60;
+
+interface BlockSheetProps {
+  task: Task;
+  onChange: (block: Block | null) => void;
+  onClosed: () => void;
+}
+
+/** The date sheet with a duration, for a task's scheduled block. */
+export function BlockSheet({ task, onChange, onClosed }: BlockSheetProps): ReactElement {
+  const nowMs = useAppSelector(selectNowMs);
+  const [minutesText, setMinutesText] = useState(String(task.scheduledMinutes ?? DEFAULT_MINUTES));
+  const minutes = Number(minutesText);
+  const [isCustom, setIsCustom] = useState(!PRESET_MINUTES.includes(minutes));
+  const minutesError = validateBlockMinutes(minutes);
+
+  function selectPreset(presetMinutes: number): void {
+    setIsCustom(false);
+    setMinutesText(String(presetMinutes));
+  }
+
+  function submitBlock(start: DateValue): boolean {
+    if (minutesError) return false;
+    onChange({ start, minutes });
+    return true;
+  }
+
+  return (
+    <DateSheet
+      title="Schedule"
+      timeInput="required"
+      initialValue={task.scheduledStart ?? toInstant(startOfHour(addHours(nowMs, 1)))}
+      onSubmit={submitBlock}
+      onClear={task.scheduledStart ? () => onChange(null) : undefined}
+      onClosed={onClosed}
+    >
+      <GroupLabel>Duration</GroupLabel>
+      <ChipRow radioGroupLabel="Duration">
+        {PRESET_MINUTES.map((presetMinutes) => (
+          <Chip
+            key={presetMinutes}
+            role="radio"
+            label={formatDuration(presetMinutes)}
+            isActive={!isCustom && presetMinutes === minutes}
+            onPress={() => selectPreset(presetMinutes)}
+            style={styles.chip}
+          />
+        ))}
+        <Chip
+          role="radio"
+          label="Other"
+          accessibilityLabel="Other duration"
+          isActive={isCustom}
+          onPress={() => setIsCustom(true)}
+          style={styles.chip}
+        />
+      </ChipRow>
+      {isCustom && (
+        <RevealedInput>
+          <TextField
+            label="Minutes"
+            inputMode="numeric"
+            selectTextOnFocus
+            value={minutesText}
+            onChangeText={setMinutesText}
+            error={minutesError}
+          />
+        </RevealedInput>
+      )}
+    </DateSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1 },
+});

@@ -1,0 +1,31 @@
+import { BlurView } from 'expo-blur';
+import { createContext, use } from 'react';
+import type { ReactElement, RefObject } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import type { View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+
+/** The view behind all sheets. Android blurs only a view that it is given. */
+export const BlurTargetContext = createContext<RefObject<View | null> | undefined>(undefined);
+
+/** Blurs and dims the screen behind a sheet. Screen readers use the sheet's own way out. */
+export function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
+  const { colors, isDark } = useTheme();
+  const blurTarget = use(BlurTargetContext);
+  return (
+    <BlurView
+      aria-hidden
+      intensity={20}
+      tint={isDark ? 'dark' : 'default'}
+      blurTarget={blurTarget}
+      blurMethod="dimezisBlurViewSdk31Plus"
+      style={StyleSheet.absoluteFill}
+    >
+      <Pressable
+        tabIndex={-1}
+        onPress={onPress}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
+    </BlurView>
+  );
+}

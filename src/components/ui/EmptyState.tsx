@@ -1,0 +1,50 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Emblem } from './Emblem';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  tone: Tone;
+  title: string;
+  message: string;
+  detail?: string;
+  /** The buttons that say what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  icon,
+  tone,
+  title,
+  message,
+  detail,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <Emblem icon={icon} tone={tone} />
+      <AppText role="heading" variant="heading" style={[styles.text, styles.title]}>
+        {title}
+      </AppText>
+      <AppText color="textSecondary" style={styles.text}>
+        {message}
+      </AppText>
+      {detail !== undefined && (
+        <AppText variant="metadata" color="textSecondary" style={styles.text}>
+          {detail}
+        </AppText>
+      )}
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', gap: 4, paddingTop: 36, paddingBottom: 20 },
+  text: { maxWidth: 320, textAlign: 'center' },
+  title: { marginTop: 16, marginBottom: 2 },
+  actions: { alignItems: 'center', gap: 8, marginTop: 14 },
+});

@@ -1,0 +1,27 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ColorName } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: ColorName;
+  strokeWidth?: number;
+}
+
+/** A decorative icon: the control or text beside it carries the label. */
+export function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'textSecondary',
+  strokeWidth = 2,
+}: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={colors[color]} strokeWidth={strokeWidth} />
+    </View>
+  );
+}

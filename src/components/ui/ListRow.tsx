@@ -1,0 +1,86 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import type { ColorName, Tone } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Touchable } from './Touchable';
+
+type Leading = { icon: LucideIcon; tone: Tone } | { leading: ReactElement };
+
+interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  /** Without it the row is not a control. */
+  onPress?: () => void;
+  role?: 'button' | 'radio' | 'checkbox' | 'switch';
+  isChecked?: boolean;
+  /** Replaces the default ending: a chevron on a button, a tick on a checked row. */
+  trailing?: ReactNode;
+  /** What `trailing` shows, for screen readers. */
+  trailingLabel?: string;
+}
+
+/** An icon, a title and a subtitle, as one row of a `Card` or `CardGroup`. */
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  onPress,
+  role = 'button',
+  isChecked,
+  trailing,
+  trailingLabel,
+  ...props
+}: ListRowProps & Leading): ReactElement {
+  const hasDefaultEnding = trailing === undefined;
+  const content = (
+    <>
+      {'leading' in props ? props.leading : <IconCircle icon={props.icon} tone={props.tone} />}
+      <View style={styles.text}>
+        <AppText variant="rowTitle" color={titleColor}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="metadata" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+      {hasDefaultEnding && onPress && role === 'button' && <Icon icon={ChevronRight} size={18} />}
+      {hasDefaultEnding && isChecked && (
+        <Icon icon={Check} size={22} color="accent" strokeWidth={2.5} />
+      )}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={role}
+      label={[title, subtitle, trailingLabel].filter(Boolean).join(', ')}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: 10,
+  },
+  text: { flex: 1, gap: 1 },
+});

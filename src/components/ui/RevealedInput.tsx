@@ -1,0 +1,17 @@
+import { createContext, use, useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+
+export const ScrollToEndContext = createContext<() => void>(() => undefined);
+
+/** An input that appears on request near the end of a sheet. It scrolls itself into view. */
+export function RevealedInput({ children }: { children: ReactNode }): ReactElement {
+  const scrollToEnd = use(ScrollToEndContext);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollToEnd);
+    return () => subscription.remove();
+  }, [scrollToEnd]);
+
+  return <View onLayout={scrollToEnd}>{children}</View>;
+}

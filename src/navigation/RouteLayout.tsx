@@ -1,0 +1,58 @@
+import { BlurTargetView } from 'expo-blur';
+import { use } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BlurTargetContext } from '../components/ui/Backdrop';
+import { DialogHost } from '../components/ui/DialogHost';
+import { Toast } from '../components/ui/Toast';
+import { SPACING } from '../constants/theme';
+
+interface LayoutProps {
+  children: ReactNode;
+}
+
+/** The tabs draw their own toast, beside the add button. */
+export function TabsLayout({ children }: LayoutProps): ReactElement {
+  return (
+    <DialogHost>
+      <BlurTargetView ref={use(BlurTargetContext)} style={styles.fill}>
+        {children}
+      </BlurTargetView>
+    </DialogHost>
+  );
+}
+
+/** A page that covers the tabs. */
+export function PageLayout({ children }: LayoutProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <DialogHost>
+      {children}
+      <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.toastLayer}>
+        <Toast style={[styles.toast, { bottom: insets.bottom + SPACING.page }]} />
+      </KeyboardStickyView>
+    </DialogHost>
+  );
+}
+
+/** A sheet or card above the tabs. iOS presents it outside the app's gesture root. */
+export function OverlayLayout({ children }: LayoutProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <GestureHandlerRootView>
+      <DialogHost>
+        {children}
+        <Toast showsErrorsOnly style={[styles.toast, { top: insets.top + SPACING.gap }]} />
+      </DialogHost>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  toastLayer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  toast: { left: SPACING.page, right: SPACING.page },
+});

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { LocationStep } from '../components/onboarding/LocationStep';
+import { PresetStep } from '../components/onboarding/PresetStep';
+import { ScrollScreen } from '../components/ui/ScrollScreen';
+import type { PresetId } from '../domain/types';
+import { useRunChange } from '../hooks/useRunChange';
+import { useToast } from '../hooks/useToast';
+import type { RootScreenProps } from '../navigation/routes';
+import { finishOnboarding } from '../store/thunks/onboardingThunks';
+
+export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>): ReactElement {
+  const runChange = useRunChange();
+  const showToast = useToast();
+  const [presetId, setPresetId] = useState<PresetId | null>(null);
+
+  async function submitChoices(chosenPresetId: PresetId, requestsLocation: boolean): Promise<void> {
+    const result = await runChange(finishOnboarding(chosenPresetId, requestsLocation));
+    if (!result.isStored) return;
+    navigation.reset({ routes: [{ name: 'Tabs' }] });
+    const isDenied = requestsLocation && !result.value.locationEnabled;
+    showToast(
+      isDenied ? { message: 'Location is off. Tap the place at the top to change it.' } : null,
+    );
+  }
+
+  return (
+    <ScrollScreen>
+      {presetId === null ? (
+        <PresetStep onSelect={setPresetId} />
+      ) : (
+        <LocationStep
+          onAllow={() => submitChoices(presetId, true)}
+          onDecline={() => submitChoices(presetId, false)}
+          onBack={() => setPresetId(null)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
