@@ -20,6 +20,7 @@ function createProject(platform, testMatch) {
     testEnvironment: '<rootDir>/test/setup/environment.js',
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['<rootDir>/test/setup/libraryMocks.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleError.js'],
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',

@@ -71,6 +71,7 @@ export function createWorkdayScenario(nowMs: number): Scenario {
       },
       { title: 'File the tax return', status: 'done', completedAt: getDate(-45, '20:05') },
     ],
+    contextState: { lastAutoPlaceId: 'work' },
     settings: {
       presetId: 'work',
       locationEnabled: true,

@@ -27,13 +27,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const styles = useStyles();
   return (
     <View role="tablist" aria-label="Tabs" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ key, name }, index) => {
+      {state.routes.map(({ key, name, params }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'accent' : 'textSecondary';
 
         function selectTab(): void {
           navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-          if (!isSelected) navigation.navigate({ name, params: undefined, merge: true });
+          if (!isSelected) navigation.navigate(name, params);
         }
 
         return (

@@ -22,5 +22,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.background,
   },
-  image: { width: 200, height: 200 },
+  image: { width: 160, height: 160 },
 }));

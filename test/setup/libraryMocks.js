@@ -18,3 +18,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 70 }),
   };
 });
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => {
+  const { useState } = require('react');
+  const reanimatedMock = require('react-native-reanimated/mock');
+  return {
+    ...reanimatedMock,
+    useReducedMotion: () => false,
+    // The library's mock returns a new value on every render, unlike the real hook.
+    useSharedValue: (value) => useState(reanimatedMock.useSharedValue(value))[0],
+  };
+});

@@ -52,11 +52,12 @@ const RESTING_STYLE = { opacity: 1 };
 const MOVING_STYLE = {
   transitionProperty: 'top',
   transitionDuration: MOVE_DURATION_MS,
-  transitionTimingFunction: 'ease-in-out',
+  transitionTimingFunction: 'ease-out',
 } as const;
 
+// Stays hidden at first, while the rows around it slide apart.
 const ARRIVING_STYLE = {
-  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationName: { from: { opacity: 0 }, '55%': { opacity: 0 }, to: { opacity: 1 } },
   animationDuration: MOVE_DURATION_MS,
 } as const;
 

@@ -1,0 +1,48 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { advanceTime } from './renderApp';
+
+const SWIPE_DISTANCE = 140;
+
+/** Presses the control and waits until the app has reacted. */
+export async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+export function openTab(name) {
+  return press(new RegExp(`^${name}`), 'tab');
+}
+
+export async function enterText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(0);
+}
+
+export async function swipeTask(taskId, direction, distance = SWIPE_DISTANCE) {
+  const translationX = direction === 'right' ? distance : -distance;
+  act(() =>
+    fireGestureHandler(getByGestureTestId(`swipe-${taskId}`), [
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.ACTIVE, translationX: 0 },
+      { state: State.ACTIVE, translationX },
+      { state: State.END, translationX },
+    ]),
+  );
+  await advanceTime();
+}
+
+function getCellTop(element) {
+  const { position, top } = StyleSheet.flatten(element.props.style) ?? {};
+  return position === 'absolute' && top !== undefined ? top : getCellTop(element.parent);
+}
+
+/** The titles of the visible task rows from top to bottom. FlashList does not mount them in order. */
+export function getTaskTitles() {
+  return screen
+    .queryAllByRole('checkbox', { name: /^Complete / })
+    .sort((a, b) => getCellTop(a) - getCellTop(b))
+    .map((checkbox) => checkbox.props.accessibilityLabel.replace('Complete ', ''));
+}
