@@ -87,7 +87,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       {
         image: './assets/splash-light.png',
-        imageWidth: 160,
+        imageWidth: 200,
         backgroundColor: LIGHT_BACKGROUND_COLOR,
         dark: { image: './assets/splash-dark.png', backgroundColor: DARK_BACKGROUND_COLOR },
       },
