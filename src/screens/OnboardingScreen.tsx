@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { RestoreButton } from '../components/backup/RestoreButton';
 import { LocationStep } from '../components/onboarding/LocationStep';
 import { PresetStep } from '../components/onboarding/PresetStep';
 import { ScrollScreen } from '../components/ui/ScrollScreen';
@@ -14,20 +15,25 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
   const showToast = useToast();
   const [presetId, setPresetId] = useState<PresetId | null>(null);
 
+  function openTabs(message: string | null): void {
+    navigation.reset({ routes: [{ name: 'Tabs' }] });
+    showToast(message === null ? null : { message });
+  }
+
   async function submitChoices(chosenPresetId: PresetId, requestsLocation: boolean): Promise<void> {
     const result = await runChange(finishOnboarding(chosenPresetId, requestsLocation));
     if (!result.isStored) return;
-    navigation.reset({ routes: [{ name: 'Tabs' }] });
     const isDenied = requestsLocation && !result.value.locationEnabled;
-    showToast(
-      isDenied ? { message: 'Location is off. Tap the place at the top to change it.' } : null,
-    );
+    openTabs(isDenied ? 'Location is off. Tap the place at the top to change it.' : null);
   }
 
   return (
     <ScrollScreen>
       {presetId === null ? (
-        <PresetStep onSelect={setPresetId} />
+        <>
+          <PresetStep onSelect={setPresetId} />
+          <RestoreButton onRestored={openTabs} />
+        </>
       ) : (
         <LocationStep
           onAllow={() => submitChoices(presetId, true)}

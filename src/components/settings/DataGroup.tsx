@@ -11,6 +11,7 @@ import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { importReminders } from '../../store/thunks/calendarThunks';
 import { deleteAllData } from '../../store/thunks/settingsThunks';
+import { RestoreBackupRow, SaveBackupRow } from '../backup/BackupRows';
 import { CardGroup } from '../ui/CardGroup';
 import { ListRow } from '../ui/ListRow';
 import { ActionRow } from './ActionRow';
@@ -70,6 +71,8 @@ export function DataGroup(): ReactElement {
   return (
     <CardGroup>
       {supportsReminders && <ImportRow />}
+      <SaveBackupRow />
+      <RestoreBackupRow />
       <DeleteAllRow />
     </CardGroup>
   );

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useRestoreBackup } from '../../hooks/useRestoreBackup';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+
+interface RestoreButtonProps {
+  onRestored: (resultMessage: string) => void;
+}
+
+export function RestoreButton({ onRestored }: RestoreButtonProps): ReactElement {
+  const restoreBackup = useRestoreBackup();
+  const { isRunning, outcome, runAction } = useAsyncAction();
+
+  async function runRestore(): Promise<null> {
+    const resultMessage = await restoreBackup();
+    if (resultMessage !== null) onRestored(resultMessage);
+    return null;
+  }
+
+  return (
+    <>
+      <Button
+        label="Restore a backup"
+        variant="plain"
+        isBusy={isRunning}
+        onPress={() => runAction(runRestore)}
+      />
+      {outcome && <Banner tone="danger" message={outcome.message} />}
+    </>
+  );
+}

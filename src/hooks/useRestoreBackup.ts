@@ -1,0 +1,36 @@
+import { formatContents } from '../domain/backup/backupLabels';
+import { FEATURE_SETTINGS, FEATURES } from '../store/featureRequirements';
+import { selectAllTasks } from '../store/selectors/taskSelectors';
+import { restoreBackup } from '../store/thunks/backupThunks';
+import type { AppThunk } from '../store/types';
+import { useAppDispatch } from './useAppStore';
+import { useChooseBackup } from './useChooseBackup';
+import { useToast } from './useToast';
+
+/** Returns the restore flow, which resolves to its result message, or to null when cancelled. */
+export function useRestoreBackup(): () => Promise<string | null> {
+  const dispatch = useAppDispatch();
+  const chooseBackup = useChooseBackup();
+  const showToast = useToast();
+
+  const runRestore: AppThunk<Promise<string | null>> = async (_dispatch, getState) => {
+    const state = getState();
+    const contents = formatContents({ tasks: selectAllTasks(state), places: state.places });
+    const backup = await chooseBackup(
+      state.settings.onboardingDone ? `your settings and the ${contents}` : null,
+    );
+    if (!backup) return null;
+    // An Undo that is still on screen would edit the restored tasks.
+    showToast(null);
+    await dispatch(restoreBackup(backup));
+
+    const { settings } = getState();
+    const hasDisabledFeature = FEATURES.map((feature) => FEATURE_SETTINGS[feature]).some(
+      (setting) => backup.data.settings[setting] && !settings[setting],
+    );
+    const result = `Restored ${formatContents(backup.data)}.`;
+    return hasDisabledFeature ? `${result} Some features are off until you allow them.` : result;
+  };
+
+  return () => dispatch(runRestore);
+}
