@@ -31,8 +31,11 @@ export function PageLayout({ children }: LayoutProps): ReactElement {
   return (
     <DialogHost>
       {children}
-      <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.toastLayer}>
-        <Toast style={[styles.toast, { bottom: insets.bottom + SPACING.page }]} />
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        style={[styles.toast, { bottom: insets.bottom + SPACING.page }]}
+      >
+        <Toast />
       </KeyboardStickyView>
     </DialogHost>
   );
@@ -53,6 +56,5 @@ export function OverlayLayout({ children }: LayoutProps): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  toastLayer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  toast: { left: SPACING.page, right: SPACING.page },
+  toast: { position: 'absolute', left: SPACING.page, right: SPACING.page },
 });

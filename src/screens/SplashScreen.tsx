@@ -22,5 +22,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.background,
   },
-  image: { width: 160, height: 160 },
+  image: { width: 200, height: 200 },
 }));

@@ -29,8 +29,8 @@ export function TaskEditorScreen({
 
   return (
     <>
-      <Backdrop onPress={closeEditor} />
-      <KeyboardLayer>
+      <Backdrop />
+      <KeyboardLayer onPressOutside={closeEditor}>
         <TaskEditorCard
           form={form}
           isCovered={openInput !== null}

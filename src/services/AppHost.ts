@@ -6,7 +6,7 @@ export interface AppHost {
   readonly appVersion: string;
   /** False during a background launch and while the app is suspended. */
   isInForeground(): boolean;
-  /** System prompts, which make the app inactive without hiding it, are not reported. */
+  /** Android also reports a permission prompt as leaving and returning, so a resume must not prompt. */
   onForegroundChange(listener: (isInForeground: boolean) => void): Unsubscribe;
   /** Takes over Android's back button. The newest listener alone is called. */
   onBackPress(listener: () => void): Unsubscribe;

@@ -4,6 +4,7 @@ import type { Coordinate } from '../domain/types';
 export interface TimePickerProps {
   value: Date;
   uses24HourClock: boolean;
+  /** An inline picker also reports `value` when it appears, since it has no confirm button. */
   onChange: (value: Date) => void;
   /** Called when a picker that is a system dialog closes. An inline picker never calls it. */
   onClose: () => void;

@@ -31,6 +31,11 @@ if (Platform.OS === 'ios') {
     });
   });
 
+  test('the spinner reports the time that it first shows', () => {
+    render(createPicker());
+    expect(onChange).toHaveBeenCalledWith(INITIAL_TIME);
+  });
+
   test('turning the spinner reports the time and keeps it open', () => {
     render(createPicker());
     fireEvent(screen.root, 'valueChange', {}, CHOSEN_TIME);

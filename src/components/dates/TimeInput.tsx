@@ -44,12 +44,6 @@ export function TimeInput({ time, allowsAllDay, onChange }: TimeInputProps): Rea
     onChange(preset);
   }
 
-  function openPicker(): void {
-    // An inline picker reports only changes, so the time that it first shows must already be set.
-    onChange(time ?? DEFAULT_PICKER_TIME);
-    setIsPickerOpen(true);
-  }
-
   return (
     <>
       <GroupLabel>Time</GroupLabel>
@@ -78,14 +72,14 @@ export function TimeInput({ time, allowsAllDay, onChange }: TimeInputProps): Rea
           label={customLabel ?? 'Other'}
           accessibilityLabel={customLabel ? `Other time, ${customLabel}` : 'Other time'}
           isActive={customLabel !== null}
-          onPress={openPicker}
+          onPress={() => setIsPickerOpen(true)}
           style={styles.chip}
         />
       </ChipRow>
-      {isPickerOpen && time && (
+      {isPickerOpen && (
         <RevealedInput>
           <TimePicker
-            value={toDate(time)}
+            value={toDate(time ?? DEFAULT_PICKER_TIME)}
             uses24HourClock={uses24HourClock}
             onChange={(date) => onChange({ hours: date.getHours(), minutes: date.getMinutes() })}
             onClose={() => setIsPickerOpen(false)}

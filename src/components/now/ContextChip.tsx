@@ -5,12 +5,16 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { getPlaceStyle } from '../../constants/placeStyles';
 import { RADII, TONES } from '../../constants/theme';
 import { formatPlaceName } from '../../domain/currentPlace';
+import { truncateText } from '../../domain/text';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { selectCurrentPlace } from '../../store/selectors/placeSelectors';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+
+// Short enough that the mode stays visible beside the name.
+const MAX_VISIBLE_NAME_LENGTH = 14;
 
 export function ContextChip(): ReactElement {
   const navigation = useNavigation();
@@ -21,12 +25,13 @@ export function ContextChip(): ReactElement {
 
   const { icon, tone } = getPlaceStyle(place);
   const { color, tint } = TONES[tone];
-  const label =
-    isLocating && !hasFix && !place ? 'Locating…' : `${formatPlaceName(place)} · ${mode}`;
+  const formatLabel = (name: string) =>
+    isLocating && !hasFix && !place ? 'Locating…' : `${name} · ${mode}`;
+  const placeName = formatPlaceName(place);
 
   return (
     <Touchable
-      label={label}
+      label={formatLabel(placeName)}
       accessibilityHint="Changes the current place"
       aria-busy={isLocating}
       onPress={() => navigation.navigate('ContextPicker')}
@@ -38,7 +43,7 @@ export function ContextChip(): ReactElement {
         <Icon icon={icon} size={18} color={color} />
       )}
       <AppText variant="button" color={color} style={styles.label}>
-        {label}
+        {formatLabel(truncateText(placeName, MAX_VISIBLE_NAME_LENGTH))}
       </AppText>
       <Icon icon={ChevronDown} size={16} color={color} />
     </Touchable>

@@ -6,6 +6,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import type { RootState } from '../../store/rootReducer';
 import { selectNowSections } from '../../store/selectors/nowSelectors';
 import { selectCurrentPlace, selectPinnedPlaces } from '../../store/selectors/placeSelectors';
+import { FeatureBanner } from '../settings/FeatureBanner';
 import { Banner } from '../ui/Banner';
 import { NextEventLine } from './NextEventLine';
 import { PinOffer } from './PinOffer';
@@ -20,20 +21,20 @@ function selectWaitsForNetwork(state: RootState): boolean {
   );
 }
 
-/** What else shapes this moment: the next event, a lost network, and places that lack a pin. */
+/** What else shapes this moment: the next event, a lost network, failed alerts, and places that lack a pin. */
 export function NowNotices(): ReactElement {
   const needsPin = useAppSelector(selectNeedsPin);
   const waitsForNetwork = useAppSelector(selectWaitsForNetwork);
+  const haveAlertsFailed = useAppSelector(
+    (state) => state.device.featureBlockers.alerts === 'regionRegistration',
+  );
   return (
     <View style={styles.notices}>
       <NextEventLine />
       {waitsForNetwork && (
-        <Banner
-          tone="neutral"
-          icon={WifiOff}
-          message="You're offline. Online tasks wait until you reconnect."
-        />
+        <Banner tone="neutral" icon={WifiOff} message="You're offline, so Online tasks wait." />
       )}
+      {haveAlertsFailed && <FeatureBanner feature="alerts" />}
       {needsPin && <PinOffer />}
     </View>
   );

@@ -22,7 +22,7 @@ export function PinOffer(): ReactElement {
     navigation.navigate('PlaceEditor', { placeId, pinsCurrentLocation: true });
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <ListRow
         icon={MapPinPlus}
         tone="accent"
@@ -54,5 +54,6 @@ export function PinOffer(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  card: { marginTop: 4, paddingTop: 2 },
   choices: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.card },
 });

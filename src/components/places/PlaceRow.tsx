@@ -20,10 +20,11 @@ import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Tag } from '../ui/Tag';
 
-function formatMatchRule(place: Place, isOnline: boolean): string {
+/** Null for a physical place that has no pin. */
+function formatMatchRule(place: Place, isOnline: boolean): string | null {
   if (place.kind === 'anywhere') return 'always matches';
   if (place.kind === 'online') return isOnline ? 'connected' : 'offline';
-  return isPinned(place) ? `${formatNumber(place.radiusM)} m` : 'no pin yet';
+  return isPinned(place) ? `${formatNumber(place.radiusM)} m` : null;
 }
 
 export function PlaceRow({ place }: { place: Place }): ReactElement {
@@ -33,6 +34,8 @@ export function PlaceRow({ place }: { place: Place }): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
   const areAlertsEnabled = useAppSelector((state) => state.settings.alertsEnabled);
   const isEditable = place.kind !== 'anywhere';
+  const countLabel = taskCount > 0 ? formatCount(taskCount, 'task') : 'No tasks';
+  const matchRule = formatMatchRule(place, isOnline);
   const alertStatus = areAlertsEnabled ? 'arrival alert on' : 'arrival alert paused';
 
   return (
@@ -40,7 +43,8 @@ export function PlaceRow({ place }: { place: Place }): ReactElement {
       <ListRow
         {...getPlaceStyle(place)}
         title={place.name}
-        subtitle={`${taskCount > 0 ? formatCount(taskCount, 'task') : 'No tasks'} · ${formatMatchRule(place, isOnline)}`}
+        subtitle={matchRule ? `${countLabel} · ${matchRule}` : countLabel}
+        hint={matchRule ? undefined : 'Add a pin to detect it'}
         trailingLabel={[isCurrent && 'you are here', place.arrivalAlert && alertStatus]
           .filter(Boolean)
           .join(', ')}

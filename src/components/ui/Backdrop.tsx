@@ -1,15 +1,14 @@
 import { BlurView } from 'expo-blur';
 import { createContext, use } from 'react';
 import type { ReactElement, RefObject } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import type { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 
 /** The view behind all sheets. Android blurs only a view that it is given. */
 export const BlurTargetContext = createContext<RefObject<View | null> | undefined>(undefined);
 
-/** Blurs and dims the screen behind a sheet. Screen readers use the sheet's own way out. */
-export function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
+/** Blurs and dims the screen behind a sheet. */
+export function Backdrop(): ReactElement {
   const { colors, isDark } = useTheme();
   const blurTarget = use(BlurTargetContext);
   return (
@@ -21,11 +20,7 @@ export function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
       blurMethod="dimezisBlurViewSdk31Plus"
       style={StyleSheet.absoluteFill}
     >
-      <Pressable
-        tabIndex={-1}
-        onPress={onPress}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-      />
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]} />
     </BlurView>
   );
 }

@@ -17,7 +17,10 @@ export function Emblem({ icon, tone }: EmblemProps): ReactElement {
   const { colors } = useTheme();
   const { color, tint } = TONES[tone];
   return (
-    <View aria-hidden style={[styles.circle, styles.outerRing]}>
+    <View
+      aria-hidden
+      style={[styles.circle, styles.outerRing, { borderColor: `${colors[color]}40` }]}
+    >
       <View style={[styles.circle, styles.innerRing, { backgroundColor: colors[tint] }]}>
         <View style={[styles.circle, styles.center]}>
           <Icon icon={icon} size={32} color={color} />
@@ -36,7 +39,6 @@ const useStyles = createThemedStyles((colors) => ({
     height: 164,
     borderWidth: 1.5,
     borderStyle: 'dashed',
-    borderColor: colors.border,
   },
   innerRing: { width: 120, height: 120 },
   center: {

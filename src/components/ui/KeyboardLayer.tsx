@@ -1,27 +1,40 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const TOP_CLEARANCE = 12;
 
+interface KeyboardLayerProps {
+  /** Screen readers skip the area above the content, and use the content's own way out. */
+  onPressOutside: () => void;
+  children: ReactNode;
+}
+
 /**
  * Keeps its content at the bottom of the screen, or above the keyboard. The content includes the
  * bottom safe area, which the keyboard then covers.
  */
-export function KeyboardLayer({ children }: { children: ReactNode }): ReactElement {
+export function KeyboardLayer({ onPressOutside, children }: KeyboardLayerProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      style={[styles.layer, { paddingTop: insets.top + TOP_CLEARANCE }]}
+      style={styles.layer}
     >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onPressOutside}
+        style={[styles.outside, { minHeight: insets.top + TOP_CLEARANCE }]}
+      />
       {children}
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  layer: { flex: 1 },
+  outside: { flexGrow: 1 },
 });

@@ -16,6 +16,8 @@ interface ListRowProps {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
+  /** Follows the subtitle in the accent color, and says what pressing the row can fix. */
+  hint?: string;
   /** Without it the row is not a control. */
   onPress?: () => void;
   role?: 'button' | 'radio' | 'checkbox' | 'switch';
@@ -31,6 +33,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  hint,
   onPress,
   role = 'button',
   isChecked,
@@ -49,6 +52,12 @@ export function ListRow({
         {subtitle !== undefined && (
           <AppText variant="metadata" color="textSecondary">
             {subtitle}
+            {hint && ' · '}
+            {hint && (
+              <AppText variant="label" color="accent">
+                {hint}
+              </AppText>
+            )}
           </AppText>
         )}
       </View>
@@ -64,7 +73,7 @@ export function ListRow({
   return (
     <Touchable
       role={role}
-      label={[title, subtitle, trailingLabel].filter(Boolean).join(', ')}
+      label={[title, subtitle, hint, trailingLabel].filter(Boolean).join(', ')}
       aria-checked={isChecked}
       onPress={onPress}
       style={styles.row}

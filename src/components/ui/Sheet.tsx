@@ -66,9 +66,9 @@ export function Sheet({
   return (
     <View style={StyleSheet.absoluteFill}>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
-        <Backdrop onPress={close} />
+        <Backdrop />
       </Animated.View>
-      <KeyboardLayer>
+      <KeyboardLayer onPressOutside={close}>
         <Animated.View
           role="dialog"
           aria-modal

@@ -38,6 +38,7 @@ export function TabScreen({ newTaskDueAt, children }: TabScreenProps): ReactElem
 
 const useStyles = createThemedStyles((colors) => ({
   toast: {
+    position: 'absolute',
     left: SPACING.page,
     right: SPACING.page + ADD_BUTTON_SIZE + 12,
     bottom: BOTTOM_OFFSET + 4,

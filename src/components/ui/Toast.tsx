@@ -16,7 +16,7 @@ interface ToastProps {
   /** For sheets and editors, which close on success and leave that toast to the screen below. */
   showsErrorsOnly?: boolean;
   /** Positions the toast within its screen. */
-  style: StyleProp<ViewStyle>;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Shows the current toast while its screen is focused. */
@@ -63,7 +63,6 @@ export function Toast({ showsErrorsOnly = false, style }: ToastProps): ReactElem
 
 const useStyles = createThemedStyles((colors) => ({
   toast: {
-    position: 'absolute',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
