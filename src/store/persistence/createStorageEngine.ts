@@ -4,7 +4,7 @@ import type { KeyValueStore } from '../../services/KeyValueStore';
 import { PERSISTED_KEYS, pickPersistedState, toPersistedState } from '../persistedState';
 import type { PersistedState } from '../persistedState';
 import { readCommit } from './readCommit';
-import { activateCommit, writeCommit } from './writeCommit';
+import { activateCommit, removeUnreferencedRows, writeCommit } from './writeCommit';
 
 export interface StorageEngine extends Storage {
   /** Settles with the latest write. redux-persist's `flush` resolves even when that write fails. */
@@ -14,18 +14,30 @@ export interface StorageEngine extends Storage {
 /** Reads the stored data, and returns the redux-persist storage that serves and updates it. */
 export async function createStorageEngine(keyValueStore: KeyValueStore): Promise<StorageEngine> {
   let commit = await readCommit(keyValueStore);
+  // An interrupted write leaves rows behind, and they can hold the text of deleted tasks.
+  await removeUnreferencedRows(keyValueStore, commit);
   let storedState = commit?.state ?? toPersistedState(createInitialData());
-  // False before the root row exists, and after a failed write, which may still have changed it.
+  // False before the root row exists, and after a failed write that could not be reverted.
   let isRootCurrent = commit !== null;
   let latestWrite = Promise.resolve();
 
+  async function resetRoot(): Promise<void> {
+    isRootCurrent = false;
+    await activateCommit(keyValueStore, commit);
+    isRootCurrent = true;
+  }
+
   async function writeState(state: PersistedState): Promise<void> {
     if (PERSISTED_KEYS.every((key) => state[key] === storedState[key])) return;
-    if (!isRootCurrent) await activateCommit(keyValueStore, commit);
-    isRootCurrent = false;
-    commit = await writeCommit(keyValueStore, state, commit);
-    storedState = state;
-    isRootCurrent = true;
+    if (!isRootCurrent) await resetRoot();
+    try {
+      commit = await writeCommit(keyValueStore, state, commit);
+      storedState = state;
+    } catch (error) {
+      // A write that rejects may still have changed the root row, and its other rows take up space.
+      await resetRoot().catch(() => undefined);
+      throw error;
+    }
   }
 
   return {

@@ -2,6 +2,9 @@ import type { PersistedState } from '../persistedState';
 
 export const FORMAT_VERSION = 1;
 
+/** Android writes a row over about 2 MB but cannot read it back. */
+export const MAX_ROW_BYTES = 1024 * 1024;
+
 export const KEY_PREFIX = 'data/';
 
 /** Holds the key of the current index row. Writing it is the commit. */

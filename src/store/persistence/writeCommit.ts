@@ -3,11 +3,8 @@ import type { KeyValueStore } from '../../services/KeyValueStore';
 import type { PersistedState } from '../persistedState';
 import { listDataKeys } from './readCommit';
 import { StorageFullError } from './storageErrors';
-import { FORMAT_VERSION, KEY_PREFIX, NO_INDEX_KEY, ROOT_KEY } from './storageFormat';
+import { FORMAT_VERSION, KEY_PREFIX, MAX_ROW_BYTES, NO_INDEX_KEY, ROOT_KEY } from './storageFormat';
 import type { Commit, IndexRow } from './storageFormat';
-
-// Android writes a row over about 2 MB but cannot read it back.
-const MAX_ROW_BYTES = 1024 * 1024;
 
 function createRow(key: string, value: unknown): [string, string] {
   const text = JSON.stringify(value);
@@ -16,14 +13,16 @@ function createRow(key: string, value: unknown): [string, string] {
   return [key, text];
 }
 
-async function removeUnreferencedRows(
+/** Never rejects: the commit stands without it, and the next write or launch repeats it. */
+export async function removeUnreferencedRows(
   keyValueStore: KeyValueStore,
   commit: Commit | null,
 ): Promise<void> {
   const referencedKeys = new Set([ROOT_KEY, commit?.indexKey, ...(commit?.shardKeys ?? [])]);
-  const dataKeys = await listDataKeys(keyValueStore);
+  const dataKeys = await listDataKeys(keyValueStore).catch(() => []);
   const unreferencedKeys = dataKeys.filter((key) => !referencedKeys.has(key));
-  if (unreferencedKeys.length > 0) await keyValueStore.multiRemove(unreferencedKeys);
+  if (unreferencedKeys.length === 0) return;
+  await keyValueStore.multiRemove(unreferencedKeys).catch(() => undefined);
 }
 
 /** Makes `commit` the stored one, or no data when it is null, and removes all other rows. */
@@ -32,8 +31,7 @@ export async function activateCommit(
   commit: Commit | null,
 ): Promise<void> {
   await keyValueStore.setItem(ROOT_KEY, commit?.indexKey ?? NO_INDEX_KEY);
-  // The commit stands even when this fails, and the next one removes the leftover rows.
-  await removeUnreferencedRows(keyValueStore, commit).catch(() => undefined);
+  await removeUnreferencedRows(keyValueStore, commit);
 }
 
 /**
