@@ -29,7 +29,7 @@ export function useRestoreBackup(): () => Promise<string | null> {
       (setting) => backup.data.settings[setting] && !settings[setting],
     );
     const result = `Restored ${formatContents(backup.data)}.`;
-    return hasDisabledFeature ? `${result} Some features are off until you allow them.` : result;
+    return hasDisabledFeature ? `${result} Features that need permission were left off.` : result;
   };
 
   return () => dispatch(runRestore);

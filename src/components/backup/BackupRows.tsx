@@ -15,7 +15,7 @@ export function SaveBackupRow(): ReactElement {
 
   async function runSave(): Promise<string> {
     const { data } = await dispatch(saveBackup());
-    return `Made a backup of ${formatContents(data)}. Keep the file somewhere other than this phone.`;
+    return `Made a backup of ${formatContents(data)}. Keep a copy off this phone.`;
   }
 
   return (

@@ -20,13 +20,13 @@ export function RestoreButton({ onRestored }: RestoreButtonProps): ReactElement 
 
   return (
     <>
+      {outcome && <Banner tone="danger" message={outcome.message} />}
       <Button
         label="Restore a backup"
         variant="plain"
         isBusy={isRunning}
         onPress={() => runAction(runRestore)}
       />
-      {outcome && <Banner tone="danger" message={outcome.message} />}
     </>
   );
 }

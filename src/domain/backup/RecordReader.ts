@@ -1,4 +1,4 @@
-import { formatNumber, toSingleLine, truncateText } from '../text';
+import { formatNumber, truncateText } from '../text';
 import { ARRAY, isJsonObject, OBJECT } from './fieldTypes';
 import type { FieldType, JsonObject } from './fieldTypes';
 import { InvalidBackupError } from './RestoreError';
@@ -7,10 +7,7 @@ const MAX_QUOTED_LENGTH = 40;
 
 export function quoteValue(value: unknown): string {
   const isText = typeof value === 'string';
-  const text = truncateText(
-    toSingleLine(isText ? value : JSON.stringify(value)),
-    MAX_QUOTED_LENGTH,
-  );
+  const text = truncateText(isText ? value : JSON.stringify(value), MAX_QUOTED_LENGTH);
   return isText ? `“${text}”` : text;
 }
 

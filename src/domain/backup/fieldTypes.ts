@@ -1,6 +1,6 @@
-import { isAllDay, toInstant } from '../dates';
 import { countCharacters, formatNumber } from '../text';
 import type { DateValue, Instant } from '../types';
+import { parseDateValue, parseInstant } from './parseDates';
 
 /** Plain functions, because a yup schema takes seconds for 10,000 tasks without a JIT compiler. */
 export interface FieldType<Value> {
@@ -12,29 +12,8 @@ export interface FieldType<Value> {
 
 export type JsonObject = Record<string, unknown>;
 
-const DAY_KEY_PATTERN = /^\d{4}-\d\d-\d\d$/;
-// The offset is required: without it the instant would depend on the phone's time zone.
-const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
-
 export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
-
-// Date.parse rolls 30 February over into March, which changes the day of the month.
-function isCalendarDate(day: string): boolean {
-  return new Date(day).getUTCDate() === Number(day.slice(-2));
-}
-
-function parseInstant(value: unknown): Instant | undefined {
-  if (typeof value !== 'string' || !INSTANT_PATTERN.test(value)) return undefined;
-  const timeMs = Date.parse(value);
-  const day = value.slice(0, value.indexOf('T'));
-  return !Number.isNaN(timeMs) && isCalendarDate(day) ? toInstant(timeMs) : undefined;
-}
-
-function parseDateValue(value: unknown): DateValue | undefined {
-  if (typeof value !== 'string' || !isAllDay(value)) return parseInstant(value);
-  return DAY_KEY_PATTERN.test(value) && isCalendarDate(value) ? value : undefined;
 }
 
 function createGuardedType<Value>(
