@@ -28,7 +28,7 @@ export interface Task {
 export type TaskBucket =
   'available' | 'waiting_time' | 'waiting_place' | 'planning' | 'scheduled' | 'done';
 
-export type PlaceKind = 'physical' | 'online' | 'anywhere';
+type PlaceKind = 'physical' | 'online' | 'anywhere';
 
 export const PLACE_ICONS = [
   'home',

@@ -4,7 +4,7 @@ import type { AppThunk } from '../store/types';
 import { useAppDispatch } from './useAppStore';
 import { useToast } from './useToast';
 
-export type ChangeResult<Value> = { isStored: true; value: Value } | { isStored: false };
+type ChangeResult<Value> = { isStored: true; value: Value } | { isStored: false };
 
 export type RunChange = <Value>(change: AppThunk<Promise<Value>>) => Promise<ChangeResult<Value>>;
 

@@ -8,7 +8,7 @@ import type { RootState } from './rootReducer';
  */
 export type CommitChange = (createActions: (state: RootState) => UnknownAction[]) => Promise<void>;
 
-export interface ThunkDependencies {
+interface ThunkDependencies {
   services: Services;
   commitChange: CommitChange;
 }

@@ -1,4 +1,4 @@
-export const UNDETERMINED = { status: 'undetermined', granted: false, canAskAgain: true };
+const UNDETERMINED = { status: 'undetermined', granted: false, canAskAgain: true };
 export const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 export const BLOCKED = { status: 'denied', granted: false, canAskAgain: false };
 
