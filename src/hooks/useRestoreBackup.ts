@@ -1,4 +1,5 @@
 import { formatContents } from '../domain/backup/backupLabels';
+import type { RestoreResult } from '../domain/backup/backupLabels';
 import { FEATURE_SETTINGS, FEATURES } from '../store/featureRequirements';
 import { selectAllTasks } from '../store/selectors/taskSelectors';
 import { restoreBackup } from '../store/thunks/backupThunks';
@@ -7,13 +8,13 @@ import { useAppDispatch } from './useAppStore';
 import { useChooseBackup } from './useChooseBackup';
 import { useToast } from './useToast';
 
-/** Returns the restore flow, which resolves to its result message, or to null when cancelled. */
-export function useRestoreBackup(): () => Promise<string | null> {
+/** Returns the restore flow, which resolves to null when the user backs out. */
+export function useRestoreBackup(): () => Promise<RestoreResult | null> {
   const dispatch = useAppDispatch();
   const chooseBackup = useChooseBackup();
   const showToast = useToast();
 
-  const runRestore: AppThunk<Promise<string | null>> = async (_dispatch, getState) => {
+  const runRestore: AppThunk<Promise<RestoreResult | null>> = async (_dispatch, getState) => {
     const state = getState();
     const contents = formatContents({ tasks: selectAllTasks(state), places: state.places });
     const backup = await chooseBackup(
@@ -28,8 +29,7 @@ export function useRestoreBackup(): () => Promise<string | null> {
     const hasDisabledFeature = FEATURES.map((feature) => FEATURE_SETTINGS[feature]).some(
       (setting) => backup.data.settings[setting] && !settings[setting],
     );
-    const result = `Restored ${formatContents(backup.data)}.`;
-    return hasDisabledFeature ? `${result} Features that need permission were left off.` : result;
+    return { data: backup.data, hasDisabledFeature };
   };
 
   return () => dispatch(runRestore);

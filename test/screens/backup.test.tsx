@@ -144,6 +144,14 @@ describe('Restore a backup on Onboarding', () => {
     expect(getTaskTitles()).toEqual(['Print the slides']);
   });
 
+  test('says so when a feature stays off for lack of a permission', async () => {
+    await pickFile(await renderApp(), BACKUP_TEXT);
+
+    await press('Restore');
+
+    expect(screen.getByText('Restored. Some features are off.')).toBeOnTheScreen();
+  });
+
   test('stays on Onboarding and names the cause for a foreign file', async () => {
     await pickFile(await renderApp(), '{ "items": [] }');
 

@@ -1,7 +1,11 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { formatContents, formatLastBackup } from '../../domain/backup/backupLabels';
+import {
+  formatContents,
+  formatLastBackup,
+  formatRestoreResult,
+} from '../../domain/backup/backupLabels';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useRestoreBackup } from '../../hooks/useRestoreBackup';
 import { selectLabelContext } from '../../store/selectors/deviceSelectors';
@@ -31,13 +35,19 @@ export function SaveBackupRow(): ReactElement {
 
 export function RestoreBackupRow(): ReactElement {
   const restoreBackup = useRestoreBackup();
+
+  async function runRestore(): Promise<string | null> {
+    const result = await restoreBackup();
+    return result && formatRestoreResult(result);
+  }
+
   return (
     <ActionRow
       icon={ArchiveRestore}
       title="Restore a backup"
       subtitle="Replaces what is on this phone"
       progressLabel="Opening the backup…"
-      action={restoreBackup}
+      action={runRestore}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { formatShortRestoreResult } from '../../domain/backup/backupLabels';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRestoreBackup } from '../../hooks/useRestoreBackup';
 import { Banner } from '../ui/Banner';
@@ -13,8 +14,8 @@ export function RestoreButton({ onRestored }: RestoreButtonProps): ReactElement 
   const { isRunning, outcome, runAction } = useAsyncAction();
 
   async function runRestore(): Promise<null> {
-    const resultMessage = await restoreBackup();
-    if (resultMessage !== null) onRestored(resultMessage);
+    const result = await restoreBackup();
+    if (result) onRestored(formatShortRestoreResult(result));
     return null;
   }
 

@@ -5,6 +5,12 @@ import { formatCount } from '../text';
 import type { AppData, Instant } from '../types';
 import type { Backup } from './backupFormat';
 
+export interface RestoreResult {
+  data: AppData;
+  /** Whether a feature that is on in the backup is off on this phone. */
+  hasDisabledFeature: boolean;
+}
+
 /** "12 tasks and 4 places". */
 export function formatContents({ tasks, places }: Pick<AppData, 'tasks' | 'places'>): string {
   return `${formatCount(tasks.length, 'task')} and ${formatCount(places.length, 'place')}`;
@@ -18,4 +24,16 @@ export function formatLastBackup(lastBackupAt: Instant | null, context: LabelCon
 
 export function formatBackupSummary({ savedAt, data }: Backup): string {
   return `It was made on ${format(new Date(savedAt), 'd MMMM yyyy')} and holds ${formatContents(data)}.`;
+}
+
+export function formatRestoreResult({ data, hasDisabledFeature }: RestoreResult): string {
+  const summary = `Restored ${formatContents(data)}.`;
+  return hasDisabledFeature ? `${summary} Features that need permission were left off.` : summary;
+}
+
+/** Fits the two lines of a toast on a narrow phone. */
+export function formatShortRestoreResult(result: RestoreResult): string {
+  return result.hasDisabledFeature
+    ? 'Restored. Some features are off.'
+    : formatRestoreResult(result);
 }

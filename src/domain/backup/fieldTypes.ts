@@ -25,7 +25,7 @@ function createGuardedType<Value>(
 
 export const BOOLEAN = createGuardedType('true or false', (value) => typeof value === 'boolean');
 
-export const STRING = createGuardedType('text', (value) => typeof value === 'string');
+const STRING = createGuardedType('text', (value) => typeof value === 'string');
 
 export const OBJECT = createGuardedType('a group of fields', isJsonObject);
 
