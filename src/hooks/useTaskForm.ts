@@ -80,7 +80,12 @@ export function useTaskForm(taskId: string | undefined, dueAt: DayKey | null): T
     setValue('scheduledStart', block?.start ?? null, SET_OPTIONS);
     setValue('scheduledMinutes', block?.minutes ?? null, SET_OPTIONS);
     // A block alone would leave the task in Inbox, and it would never reach Now.
-    if (block && needsPlanning(draft, anywherePlaceId)) setDate('startAt', getDayKey(block.start));
+    // A start on the block's day moves with the block, so that the task does not wait past it.
+    const startsWithBlock =
+      draft.scheduledStart !== null && draft.startAt === getDayKey(draft.scheduledStart);
+    if (block && (needsPlanning(draft, anywherePlaceId) || startsWithBlock)) {
+      setDate('startAt', getDayKey(block.start));
+    }
   }
 
   async function confirmDeletion(): Promise<void> {

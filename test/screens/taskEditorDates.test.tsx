@@ -161,6 +161,23 @@ describe('a scheduled block', () => {
     expect(screen.getByText('Waits until tomorrow')).toBeOnTheScreen();
   });
 
+  test('moved to an earlier day takes the start that it filled along', async () => {
+    await openNewTask();
+    await scheduleBlock('Tomorrow');
+
+    await scheduleBlock('Today');
+
+    expect(screen.getByText('Scheduled for 11:00')).toBeOnTheScreen();
+  });
+
+  test('leaves a start that the user chose', async () => {
+    await openTask({ placeId: 'anywhere', startAt: '2027-03-10' });
+
+    await scheduleBlock('Tomorrow');
+
+    expect(screen.getByRole('button', { name: 'Start, yesterday' })).toBeOnTheScreen();
+  });
+
   test('with a duration out of range keeps the sheet open until it is corrected', async () => {
     const app = await openTask();
     await press('Schedule');
