@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { undoTaskChanges } from '../store/thunks/taskThunks';
 import type { TaskUndo } from '../store/thunks/taskThunks';
 import type { AppThunk } from '../store/types';
@@ -14,8 +15,13 @@ export type RunUndoableChange = (
 export function useUndoableChange(): RunUndoableChange {
   const runChange = useRunChange();
   const showToast = useToast();
+  const isRunningRef = useRef(false);
   return async (change, message) => {
+    // The Undo of a repeated press would restore the value that the first press stored.
+    if (isRunningRef.current) return false;
+    isRunningRef.current = true;
     const result = await runChange(change);
+    isRunningRef.current = false;
     if (result.isStored) {
       const undoChange = () => void runChange(undoTaskChanges(result.value));
       showToast({ message, action: { label: 'Undo', onPress: undoChange } });

@@ -153,6 +153,17 @@ describe('Later', () => {
   });
 });
 
+test('Undo restores the start after a double tap on a Later option', async () => {
+  await renderApp({ tasks: [COOK] });
+  await swipeTask('cook', 'left');
+  fireEvent.press(screen.getByRole('button', { name: /^This evening/ }));
+  await press(/^This evening/);
+
+  await press('Undo');
+
+  expect(getTaskTitles()).toEqual(['Cook']);
+});
+
 describe('a failed write', () => {
   test.each([
     ['the checkbox', () => press('Complete Cook', 'checkbox')],
