@@ -37,12 +37,7 @@ export function LaterScreen({ navigation, route }: RootScreenProps<'Later'>): Re
   if (!task) return null;
   if (isPickingDate) {
     return (
-      <TaskDateSheet
-        task={task}
-        field="startAt"
-        minDay={labelContext.today}
-        onClosed={navigation.goBack}
-      />
+      <TaskDateSheet task={task} field="startAt" afterMs={nowMs} onClosed={navigation.goBack} />
     );
   }
 

@@ -132,6 +132,18 @@ describe('Later', () => {
     expect(screen.getByRole('radio', { name: 'Sunday 14 March' })).toBeDisabled();
   });
 
+  test('a picked start that has passed is refused', async () => {
+    const { readStoredData } = await renderApp({ tasks: [COOK] });
+    await swipeTask('cook', 'left');
+    await press('Pick a date');
+
+    await press('09:00', 'radio');
+    await press('Today');
+
+    expect(screen.getByText('Pick a later day or time')).toBeOnTheScreen();
+    expect((await readStoredData()).tasks).toMatchObject([{ startAt: null }]);
+  });
+
   test('an overdue task gets Reschedule instead', async () => {
     await renderApp({ tasks: [{ ...COOK, dueAt: '2027-03-10' }] });
 
