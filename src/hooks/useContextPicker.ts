@@ -5,7 +5,11 @@ import { formatAge } from '../domain/dateLabels';
 import { findPlaceById } from '../domain/places';
 import type { RootState } from '../store/rootReducer';
 import { selectIsGranted, selectNowMs } from '../store/selectors/deviceSelectors';
-import { selectCurrentPlace, selectPinnedPlaces } from '../store/selectors/placeSelectors';
+import {
+  selectCurrentPlace,
+  selectIsFallbackOverride,
+  selectPinnedPlaces,
+} from '../store/selectors/placeSelectors';
 import { overrideCurrentPlace } from '../store/thunks/contextThunks';
 import { enableFeature } from '../store/thunks/featureThunks';
 import type { AppThunk } from '../store/types';
@@ -27,6 +31,7 @@ function selectAutomaticStatus(state: RootState): string | null {
   if (!selectIsGranted(state, 'location')) return null;
   const { lastAutoPlaceId, lastFixAt } = state.contextState;
   if (!state.settings.locationEnabled) return 'Switches Location on';
+  if (lastFixAt === null && selectIsFallbackOverride(state)) return "Can't find you yet";
   if (lastFixAt === null) return state.device.isLocating ? 'Locating…' : 'No location yet';
   const age = formatAge(lastFixAt, state.device.nowMs);
   if (selectPinnedPlaces(state).length === 0) return `No place has a pin yet · ${age}`;

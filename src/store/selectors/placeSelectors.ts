@@ -36,6 +36,12 @@ export const selectCurrentPlace = createAppSelector(
   resolveCurrentPlace,
 );
 
+/** True while the current override stands in for a missing fix. */
+export function selectIsFallbackOverride(state: RootState): boolean {
+  const { manualUntil } = selectCurrentPlace(state);
+  return manualUntil !== null && manualUntil === state.device.fallbackUntil;
+}
+
 export const selectAvailableCountsByPlace = createAppSelector(
   [selectOpenTasks, selectPlaces, selectIsOnline, selectNowMs],
   (openTasks, places, isOnline, nowMs) =>

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
-import type { LocalePreferences } from '../../domain/types';
+import type { Instant, LocalePreferences } from '../../domain/types';
 import type { Permission, PermissionName } from '../../services/PermissionGateway';
 
 export type Feature = 'location' | 'alerts' | 'calendar' | 'reminders';
@@ -16,6 +16,8 @@ export interface DeviceState {
   resumeCount: number;
   isOnline: boolean;
   isLocating: boolean;
+  /** The end of the last override that a missing fix caused, which tells it from a user's pick. */
+  fallbackUntil: Instant | null;
   locale: LocalePreferences;
   timeZone: string | null;
   launchTimeZone: string | null;
@@ -30,6 +32,7 @@ const initialState: DeviceState = {
   resumeCount: 0,
   isOnline: true,
   isLocating: false,
+  fallbackUntil: null,
   locale: { uses24HourClock: true, firstWeekday: 1 },
   timeZone: null,
   launchTimeZone: null,

@@ -5,7 +5,7 @@ import { findPlaceAt, isUsableFix } from '../../domain/geometry';
 import type { LocationFix } from '../../domain/types';
 import { readFix } from '../../services/readFix';
 import type { Unsubscribe } from '../../services/Unsubscribe';
-import { selectCurrentPlace } from '../selectors/placeSelectors';
+import { selectCurrentPlace, selectIsFallbackOverride } from '../selectors/placeSelectors';
 import { overrideSet, placeDetected } from '../slices/contextStateSlice';
 import { deviceChanged } from '../slices/deviceSlice';
 import type { AppThunk } from '../types';
@@ -23,7 +23,11 @@ function recordFix(fix: LocationFix): AppThunk {
   return (_dispatch, _getState, { services, commitChange }) =>
     commitChange((state) => {
       const placeId = findPlaceAt(state.places, fix)?.id ?? null;
-      return [placeDetected({ placeId, fixAt: toInstant(services.clock.getNowMs()) })];
+      const detection = placeDetected({ placeId, fixAt: toInstant(services.clock.getNowMs()) });
+      // Ending the fallback here would start another read, which can fail again and loop.
+      return selectIsFallbackOverride(state)
+        ? [detection, overrideSet({ placeId, until: state.contextState.manualUntil })]
+        : [detection];
     });
 }
 
@@ -34,7 +38,10 @@ function recordMissingFix(): AppThunk {
       const { place, mode } = selectCurrentPlace(state);
       if (mode !== 'auto') return [];
       const until = toInstant(services.clock.getNowMs() + FALLBACK_OVERRIDE_MINUTES * MINUTE_MS);
-      return [overrideSet({ placeId: place?.id ?? null, until })];
+      return [
+        deviceChanged({ fallbackUntil: until }),
+        overrideSet({ placeId: place?.id ?? null, until }),
+      ];
     });
 }
 

@@ -7,7 +7,7 @@ import {
   findFeatureBlocker,
 } from '../featureRequirements';
 import type { RootState } from '../rootReducer';
-import { selectCurrentPlace } from '../selectors/placeSelectors';
+import { selectCurrentPlace, selectIsFallbackOverride } from '../selectors/placeSelectors';
 import { overrideCleared, overrideSet } from '../slices/contextStateSlice';
 import { featureBlocked, featureUnblocked, permissionsRead } from '../slices/deviceSlice';
 import type { Feature } from '../slices/deviceSlice';
@@ -29,9 +29,11 @@ function createEnableActions(state: RootState, feature: Feature): UnknownAction[
 function createDisableActions(state: RootState, feature: Feature): UnknownAction[] {
   if (feature !== 'location') return [settingsChanged({ [FEATURE_SETTINGS[feature]]: false })];
   const { place, manualUntil } = selectCurrentPlace(state);
+  // A revoked permission can fail a fix first, and that fallback must not expire into Elsewhere.
+  const until = selectIsFallbackOverride(state) ? null : manualUntil;
   return [
     settingsChanged({ locationEnabled: false, alertsEnabled: false }),
-    overrideSet({ placeId: place?.id ?? null, until: manualUntil }),
+    overrideSet({ placeId: place?.id ?? null, until }),
   ];
 }
 

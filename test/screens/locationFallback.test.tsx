@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../renderApp';
+import { press } from '../userActions';
+
+const HOME_PIN = { latitude: 52.5386, longitude: 13.4244 };
+const WORK_PIN = { latitude: 52.5076, longitude: 13.3904 };
+const LOCATION_FAILURE = { serviceFaults: { location: 'error' } };
+
+/** Automatic mode, with Home as the last detected place. */
+function renderAtHome(device = {}) {
+  return renderApp({
+    places: [
+      { name: 'Home', ...HOME_PIN },
+      { name: 'Work', ...WORK_PIN },
+    ],
+    contextState: { mode: 'auto', lastAutoPlaceId: 'home' },
+    device: { location: HOME_PIN, ...device },
+  });
+}
+
+function getContextChip() {
+  return screen.getByRole('button', { name: / · (auto|manual)$/ });
+}
+
+function delayPermissionReads({ permissionGateway }) {
+  const getPermission = permissionGateway.getPermission.bind(permissionGateway);
+  jest.spyOn(permissionGateway, 'getPermission').mockImplementation(async (name) => {
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    return getPermission(name);
+  });
+}
+
+test('revoking permission keeps the place when the fix fails before permissions are read', async () => {
+  const { controls, getServices } = await renderAtHome();
+  delayPermissionReads(getServices());
+  await controls.setPermission('location', 'denied');
+
+  await controls.advanceClock(6);
+
+  expect(getContextChip()).toHaveAccessibleName('Home · manual');
+});
+
+test('a fix that arrives after a failure changes the place at once', async () => {
+  const { controls } = await renderAtHome(LOCATION_FAILURE);
+  await controls.setServiceFault('location', null);
+
+  await controls.setLocation(WORK_PIN);
+
+  expect(getContextChip()).toHaveAccessibleName(/^Work/);
+});
+
+test('a fix does not replace a place that the user picked after a failure', async () => {
+  const { controls } = await renderAtHome(LOCATION_FAILURE);
+  await press('Home · manual');
+  await press(/^Home/, 'radio');
+  await controls.setServiceFault('location', null);
+
+  await controls.setLocation(WORK_PIN);
+
+  expect(getContextChip()).toHaveAccessibleName('Home · manual');
+});
+
+test('after a failure the picker says that there is no fix', async () => {
+  await renderAtHome({ location: { ...WORK_PIN, accuracyM: 3000 } });
+
+  await press('Home · manual');
+
+  expect(screen.getByRole('radio', { name: /^Automatic, Can't find you/ })).toBeOnTheScreen();
+});
