@@ -50,12 +50,13 @@ class AppDriver {
     return expect(this.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   }
 
-  /** Drags from the middle of `locator` and keeps the pointer down. */
+  /** Drags from a quarter of the way across `locator`, and keeps the pointer down. */
   async startDrag(locator, deltaX, deltaY) {
-    await locator.hover();
+    await this.waitUntilStill();
     const { x, y, width, height } = await locator.boundingBox();
+    await locator.hover({ position: { x: width / 4, y: height / 2 } });
     await this.page.mouse.down();
-    await this.page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 12 });
+    await this.page.mouse.move(x + width / 4 + deltaX, y + height / 2 + deltaY, { steps: 12 });
   }
 
   startSwipe(title, distance) {

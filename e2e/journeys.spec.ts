@@ -51,7 +51,6 @@ test('a swipe to the left postpones a task', async ({ app }) => {
 test('dragging a sheet down closes it', async ({ app, page }) => {
   await app.loadScenario({});
   await app.press('Home · manual');
-  await app.waitUntilStill();
 
   await app.startDrag(app.getControl('Where are you?', 'heading'), 0, 180);
   await page.mouse.up();

@@ -14,6 +14,25 @@ async function showDenials(app, device, expectedText) {
   await app.expectText(expectedText);
 }
 
+/** Saves a backup and returns the path of the file. */
+async function saveBackup(app) {
+  await openSettings(app, ALL_ON);
+  const download = app.page.waitForEvent('download');
+  await app.press(/^Save a backup/);
+  await app.expectText('Made a backup');
+  return (await download).path();
+}
+
+async function pickBackupFile(app, file) {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.press(/^Restore a backup/);
+  await (await fileChooser).setFiles(file);
+}
+
+function scrollToEnd(app) {
+  return app.page.getByText(/^Version /).scrollIntoViewIfNeeded();
+}
+
 export const SETTINGS_STATES = {
   'all-off': (app) => openSettings(app, {}),
   'all-on': (app) => openSettings(app, ALL_ON),
@@ -45,6 +64,33 @@ export const SETTINGS_STATES = {
     await openSettings(app, ALL_ON);
     await app.press(/^Import from Reminders/);
     await app.expectText('3 imported');
+    await scrollToEnd(app);
+  },
+  async 'backup-result'(app) {
+    await saveBackup(app);
+    await scrollToEnd(app);
+  },
+  async 'restore-dialog'(app) {
+    await pickBackupFile(app, await saveBackup(app));
+    await app.expectText('It was made on');
+  },
+  async 'restore-result'(app) {
+    const backupPath = await saveBackup(app);
+    await openSettings(app, {});
+    await pickBackupFile(app, backupPath);
+    await app.press('Restore');
+    await app.expectText('Restored 18 tasks');
+    await scrollToEnd(app);
+  },
+  async 'restore-failure'(app) {
+    await openSettings(app, {});
+    await pickBackupFile(app, {
+      name: 'notes.json',
+      mimeType: 'application/json',
+      buffer: Buffer.from('{"notes":[]}'),
+    });
+    await app.page.getByRole('alert').waitFor();
+    await scrollToEnd(app);
   },
   async privacy(app) {
     await openSettings(app, {});

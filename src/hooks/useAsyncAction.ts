@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { formatSaveError } from './useRunChange';
 
 interface ActionOutcome {
@@ -11,6 +11,7 @@ interface AsyncAction {
   outcome: ActionOutcome | null;
   /** `action` resolves to its result message, or to null for none. Ignored while one is running. */
   runAction: (action: () => Promise<string | null>) => Promise<void>;
+  clearOutcome: () => void;
 }
 
 export function useAsyncAction(): AsyncAction {
@@ -29,5 +30,6 @@ export function useAsyncAction(): AsyncAction {
     setIsRunning(false);
   }
 
-  return { isRunning, outcome, runAction };
+  const clearOutcome = useCallback(() => setOutcome(null), []);
+  return { isRunning, outcome, runAction, clearOutcome };
 }

@@ -45,8 +45,10 @@ export function useContextPicker(onPicked: () => void): ContextPicker {
   const currentPlace = useAppSelector(selectCurrentPlace);
   const automaticStatus = useAppSelector(selectAutomaticStatus);
   const nowMs = useAppSelector(selectNowMs);
+  const isFallback = useAppSelector(selectIsFallbackOverride);
+  const isUserPick = currentPlace.mode === 'manual' && !isFallback;
   const [expiry, setExpiry] = useState<OverrideExpiry>(
-    currentPlace.mode === 'auto' ? 'tonight' : getOverrideExpiry(currentPlace.manualUntil, nowMs),
+    isUserPick ? getOverrideExpiry(currentPlace.manualUntil, nowMs) : 'tonight',
   );
 
   async function pickContext(change: AppThunk<Promise<unknown>>): Promise<void> {
@@ -56,9 +58,9 @@ export function useContextPicker(onPicked: () => void): ContextPicker {
 
   /** Applies to the place that is already picked, and to the next pick. */
   async function selectExpiry(nextExpiry: OverrideExpiry): Promise<void> {
-    const { mode, place } = currentPlace;
+    const { place } = currentPlace;
     setExpiry(nextExpiry);
-    if (mode === 'auto' || !place) return;
+    if (!isUserPick || !place) return;
     const { isStored } = await runChange(overrideCurrentPlace(place.id, nextExpiry));
     if (!isStored) setExpiry(expiry);
   }

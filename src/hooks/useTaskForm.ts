@@ -30,6 +30,8 @@ export interface TaskForm {
   control: Control<TaskFormValues>;
   /** The task as it would be saved. */
   draft: Task;
+  /** The day on which an empty date input opens: today, or the start's day when that is later. */
+  earliestDay: DayKey;
   errors: FieldErrors<TaskFormValues>;
   destination: string;
   saveError: string | null;
@@ -71,6 +73,9 @@ export function useTaskForm(taskId: string | undefined, dueAt: DayKey | null): T
   const place = useAppSelector((state) => selectPlaceOrAnywhere(state, draft.placeId));
   const destination = formatDestination(draft, place, taskContext, labelContext);
 
+  const { today } = labelContext;
+  const startDay = getDayKey(draft.startAt ?? today);
+
   function setDate(field: 'startAt' | 'dueAt', value: DateValue | null): void {
     setValue(field, value, SET_OPTIONS);
     void trigger('dueAt');
@@ -103,6 +108,7 @@ export function useTaskForm(taskId: string | undefined, dueAt: DayKey | null): T
     isNew,
     control,
     draft,
+    earliestDay: startDay > today ? startDay : today,
     errors,
     destination,
     saveError,

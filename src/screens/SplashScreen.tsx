@@ -10,7 +10,12 @@ export function SplashScreen(): ReactElement {
   const { isDark } = useTheme();
   return (
     <View style={styles.screen}>
-      <Image alt="Hereabouts" source={isDark ? DARK_IMAGE : LIGHT_IMAGE} style={styles.image} />
+      <Image
+        accessible
+        aria-label="Hereabouts"
+        source={isDark ? DARK_IMAGE : LIGHT_IMAGE}
+        style={styles.image}
+      />
     </View>
   );
 }

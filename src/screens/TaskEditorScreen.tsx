@@ -39,12 +39,18 @@ export function TaskEditorScreen({
         />
       </KeyboardLayer>
       {openInput === 'block' && (
-        <BlockSheet task={form.draft} onChange={form.setBlock} onClosed={closeInput} />
+        <BlockSheet
+          task={form.draft}
+          defaultDay={form.earliestDay}
+          onChange={form.setBlock}
+          onClosed={closeInput}
+        />
       )}
       {(openInput === 'startAt' || openInput === 'dueAt') && (
         <DateSheet
           title={DATE_FIELD_TITLES[openInput]}
           initialValue={form.draft[openInput]}
+          defaultDay={form.earliestDay}
           onSubmit={(value) => {
             form.setDate(openInput, value);
             return true;

@@ -67,3 +67,15 @@ test('after a failure the picker says that there is no fix', async () => {
 
   expect(screen.getByRole('radio', { name: /^Automatic, Can't find you/ })).toBeOnTheScreen();
 });
+
+test('Now says why the place is manual after a failure', async () => {
+  await renderAtHome(LOCATION_FAILURE);
+
+  expect(screen.getByText("Couldn't find you. Trying again soon.")).toBeOnTheScreen();
+});
+
+test('Now names approximate location as the cause', async () => {
+  await renderAtHome({ isLocationApproximate: true, location: { ...HOME_PIN, accuracyM: 3000 } });
+
+  expect(screen.getByText('Detecting your place needs precise location.')).toBeOnTheScreen();
+});

@@ -28,6 +28,20 @@ async function scheduleBlock(dayShortcut) {
   await press('Done');
 }
 
+test.each(['Due', 'Schedule'])(
+  'the empty %s sheet opens on a start that is still ahead',
+  async (field) => {
+    await openTask({ startAt: '2027-03-11' });
+    await press(/^Start, /);
+    await press('Thursday 25 March', 'radio');
+    await press('Done');
+
+    await press(field);
+
+    expect(screen.getByRole('radio', { name: 'Thursday 25 March' })).toBeChecked();
+  },
+);
+
 describe('start and due', () => {
   test('a start at 15:00 saves with an all-day due on the same day', async () => {
     const app = await openTask({ dueAt: '2027-03-25' });

@@ -20,8 +20,10 @@ import { TimeInput } from './TimeInput';
 interface DateSheetProps {
   title: string;
   subtitle?: string;
-  /** Null starts on today, all day. */
+  /** Null starts on `defaultDay`, all day. */
   initialValue: DateValue | null;
+  /** Today unless given. */
+  defaultDay?: DayKey;
   /** With `required`, a shortcut only selects its day; otherwise it also submits. */
   timeInput?: 'optional' | 'required' | 'none';
   isDaySelectable?: (day: DayKey) => boolean;
@@ -40,6 +42,7 @@ export function DateSheet({
   title,
   subtitle,
   initialValue,
+  defaultDay,
   timeInput = 'optional',
   isDaySelectable,
   validate,
@@ -50,7 +53,7 @@ export function DateSheet({
 }: DateSheetProps): ReactElement {
   const sheet = useSheet(onClosed);
   const today = useAppSelector(selectToday);
-  const [day, setDay] = useState(getDayKey(initialValue ?? today));
+  const [day, setDay] = useState(getDayKey(initialValue ?? defaultDay ?? today));
   const [time, setTime] = useState(getTimeOfDay(initialValue ?? today));
   const [month, setMonth] = useState(getMonthStart(day));
   const shortcuts = getDayShortcuts(today).filter(

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatDuration } from '../../domain/dateLabels';
-import { toInstant } from '../../domain/dates';
+import { moveToDay, toDayKey, toInstant } from '../../domain/dates';
 import { validateBlockMinutes } from '../../domain/taskSchema';
-import type { DateValue, Task } from '../../domain/types';
+import type { DateValue, DayKey, Task } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { Block } from '../../hooks/useTaskForm';
 import { selectNowMs } from '../../store/selectors/deviceSelectors';
@@ -22,17 +22,26 @@ const DEFAULT_MINUTES = 60;
 
 interface BlockSheetProps {
   task: Task;
+  defaultDay: DayKey;
   onChange: (block: Block | null) => void;
   onClosed: () => void;
 }
 
 /** The date sheet with a duration, for a task's scheduled block. */
-export function BlockSheet({ task, onChange, onClosed }: BlockSheetProps): ReactElement {
+export function BlockSheet({
+  task,
+  defaultDay,
+  onChange,
+  onClosed,
+}: BlockSheetProps): ReactElement {
   const nowMs = useAppSelector(selectNowMs);
   const [minutesText, setMinutesText] = useState(String(task.scheduledMinutes ?? DEFAULT_MINUTES));
   const minutes = Number(minutesText);
   const [isCustom, setIsCustom] = useState(!PRESET_MINUTES.includes(minutes));
   const minutesError = validateBlockMinutes(minutes);
+
+  const nextHour = toInstant(startOfHour(addHours(nowMs, 1)));
+  const defaultStart = defaultDay === toDayKey(nowMs) ? nextHour : moveToDay(nextHour, defaultDay);
 
   function selectPreset(presetMinutes: number): void {
     setIsCustom(false);
@@ -49,7 +58,7 @@ export function BlockSheet({ task, onChange, onClosed }: BlockSheetProps): React
     <DateSheet
       title="Schedule"
       timeInput="required"
-      initialValue={task.scheduledStart ?? toInstant(startOfHour(addHours(nowMs, 1)))}
+      initialValue={task.scheduledStart ?? defaultStart}
       onSubmit={submitBlock}
       onClear={task.scheduledStart ? () => onChange(null) : undefined}
       onClosed={onClosed}

@@ -5,15 +5,10 @@ import { SPACING } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { RootState } from '../../store/rootReducer';
 import { selectNowSections } from '../../store/selectors/nowSelectors';
-import { selectCurrentPlace, selectPinnedPlaces } from '../../store/selectors/placeSelectors';
 import { FeatureBanner } from '../settings/FeatureBanner';
 import { Banner } from '../ui/Banner';
+import { DetectionNotice } from './DetectionNotice';
 import { NextEventLine } from './NextEventLine';
-import { PinOffer } from './PinOffer';
-
-function selectNeedsPin(state: RootState): boolean {
-  return selectCurrentPlace(state).mode === 'auto' && selectPinnedPlaces(state).length === 0;
-}
 
 function selectWaitsForNetwork(state: RootState): boolean {
   return selectNowSections(state).waitingSummary.placeCounts.some(
@@ -21,9 +16,8 @@ function selectWaitsForNetwork(state: RootState): boolean {
   );
 }
 
-/** What else shapes this moment: the next event, a lost network, failed alerts, and places that lack a pin. */
+/** What else shapes this moment: the next event, a lost network, failed alerts, and place detection. */
 export function NowNotices(): ReactElement {
-  const needsPin = useAppSelector(selectNeedsPin);
   const waitsForNetwork = useAppSelector(selectWaitsForNetwork);
   const haveAlertsFailed = useAppSelector(
     (state) => state.device.featureBlockers.alerts === 'regionRegistration',
@@ -35,7 +29,7 @@ export function NowNotices(): ReactElement {
         <Banner tone="neutral" icon={WifiOff} message="You're offline, so Online tasks wait." />
       )}
       {haveAlertsFailed && <FeatureBanner feature="alerts" />}
-      {needsPin && <PinOffer />}
+      <DetectionNotice />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -18,7 +19,7 @@ interface ActionRowProps {
   action: () => Promise<string | null>;
 }
 
-/** A row that runs a slow action, and shows its progress and then its result in position. */
+/** A row that runs a slow action, and shows its progress and then, for this visit, its result. */
 export function ActionRow({
   icon,
   title,
@@ -27,7 +28,8 @@ export function ActionRow({
   action,
 }: ActionRowProps): ReactElement {
   const { colors } = useTheme();
-  const { isRunning, outcome, runAction } = useAsyncAction();
+  const { isRunning, outcome, runAction, clearOutcome } = useAsyncAction();
+  useFocusEffect(clearOutcome);
   return (
     <View>
       <ListRow

@@ -73,6 +73,6 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: SHADOWS.floating,
   },
   errorToast: { backgroundColor: colors.danger },
-  message: { flex: 1, paddingVertical: 8 },
+  message: { flex: 1, marginVertical: 8 },
   action: { justifyContent: 'center', alignItems: 'flex-end' },
 }));

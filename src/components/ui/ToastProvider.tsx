@@ -14,7 +14,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    const { message, action } = toast;
+    AccessibilityInfo.announceForAccessibility(
+      action ? `${message}. ${action.label} is available.` : message,
+    );
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);

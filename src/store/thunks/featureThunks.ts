@@ -76,7 +76,7 @@ export function disableFeature(feature: Feature): AppThunk {
   };
 }
 
-export function readPermissions(): AppThunk {
+function readPermissions(): AppThunk {
   return async (dispatch, _getState, { services }) => {
     const entries = await Promise.all(
       PERMISSION_NAMES.map(async (name) => [

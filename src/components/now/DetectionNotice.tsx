@@ -1,0 +1,35 @@
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import type { ReactElement } from 'react';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import {
+  selectCurrentPlace,
+  selectIsFallbackOverride,
+  selectPinnedPlaces,
+} from '../../store/selectors/placeSelectors';
+import { Banner } from '../ui/Banner';
+import { PinOffer } from './PinOffer';
+
+/** Says why automatic mode cannot detect a place, and offers the way out. */
+export function DetectionNotice(): ReactElement | null {
+  const { permissionGateway } = useServices();
+  const isAutomatic = useAppSelector((state) => selectCurrentPlace(state).mode === 'auto');
+  const isFallback = useAppSelector(selectIsFallbackOverride);
+  const hasPins = useAppSelector((state) => selectPinnedPlaces(state).length > 0);
+  const isApproximate = useAppSelector((state) => state.device.permissions.location?.isApproximate);
+
+  if (!isAutomatic && !isFallback) return null;
+  if (isApproximate) {
+    return (
+      <Banner
+        tone="warning"
+        icon={LocateOff}
+        message="Detecting your place needs precise location."
+        action={{ label: 'Open settings', onPress: () => permissionGateway.openSystemSettings() }}
+      />
+    );
+  }
+  if (!hasPins) return <PinOffer />;
+  if (!isFallback) return null;
+  return <Banner tone="neutral" icon={LocateOff} message="Couldn't find you. Trying again soon." />;
+}
