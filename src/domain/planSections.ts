@@ -2,6 +2,7 @@ import { addCalendarDays, getStartMs, toDayKey, toInstant } from './dates';
 import { createDayRange } from './dayRange';
 import { isOverdue, needsPlanning } from './taskRules';
 import type { ParsedTask } from './taskRules';
+import { compareStrings } from './text';
 import type { DayKey, Task } from './types';
 
 export type PlanSegment = 'inbox' | 'today' | 'upcoming' | 'overdue';
@@ -15,6 +16,12 @@ export interface PlanSections {
   /** The days that hold a task, each with its tasks in order of time. */
   upcoming: { day: DayKey; tasks: Task[] }[];
   overdue: Task[];
+}
+
+/** A done task with its completion time parsed once, so that sorting compares numbers. */
+export interface DoneTask {
+  task: Task;
+  completedMs: number;
 }
 
 export interface DoneSections {
@@ -67,6 +74,15 @@ export function buildDoneSections(doneTasks: readonly Task[], today: DayKey): Do
   return { recent: doneTasks.filter(isRecent), older: doneTasks.filter((task) => !isRecent(task)) };
 }
 
-export function getCompletionTime(task: Task): string {
+/** Most recently done first, then most recently created. */
+export function compareByCompletion(a: DoneTask, b: DoneTask): number {
+  return b.completedMs - a.completedMs || compareStrings(b.task.createdAt, a.task.createdAt);
+}
+
+export function parseDoneTask(task: Task): DoneTask {
+  return { task, completedMs: Date.parse(getCompletionTime(task)) };
+}
+
+function getCompletionTime(task: Task): string {
   return task.completedAt ?? task.updatedAt;
 }

@@ -5,6 +5,7 @@ export interface SearchEntry {
   text: string;
 }
 
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 // Letters that Unicode does not decompose, and the apostrophe that phone keyboards substitute.
@@ -20,8 +21,9 @@ const PLAIN_FORMS: Record<string, string> = {
 const SPECIAL_CHARACTERS = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
 
 function foldText(text: string): string {
-  return text
-    .toLowerCase()
+  const lowerCaseText = text.toLowerCase();
+  if (!NON_ASCII_CHARACTER.test(lowerCaseText)) return lowerCaseText;
+  return lowerCaseText
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
     .replace(SPECIAL_CHARACTERS, (character) => PLAIN_FORMS[character] ?? character);

@@ -1,30 +1,26 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { groupTasksByDay } from '../../domain/agenda';
-import { buildDoneSections, buildPlanSections, getCompletionTime } from '../../domain/planSections';
+import { buildDoneSections, buildPlanSections } from '../../domain/planSections';
 import { createSearchEntry, searchTasks } from '../../domain/search';
-import { compareStrings } from '../../domain/text';
-import type { DayKey } from '../../domain/types';
+import type { SearchEntry } from '../../domain/search';
+import type { DayKey, Task } from '../../domain/types';
 import type { RootState } from '../rootReducer';
 import { createAppSelector } from './createAppSelector';
 import { selectNowMs, selectToday } from './deviceSelectors';
 import { selectAnywherePlace } from './placeSelectors';
-import { selectAllTasks, selectOpenTasks } from './taskSelectors';
+import { selectDoneTasks, selectOpenTasks } from './taskSelectors';
 
 export const selectPlanSections = createAppSelector(
   [selectOpenTasks, (state: RootState) => selectAnywherePlace(state).id, selectNowMs],
   buildPlanSections,
 );
 
-/** Newest first. */
-const selectDoneTasks = createAppSelector([selectAllTasks], (tasks) =>
-  tasks
-    .filter((task) => task.status === 'done')
-    .sort((a, b) => compareStrings(getCompletionTime(b), getCompletionTime(a))),
-);
-
 export const selectDoneSections = createAppSelector(
   [selectDoneTasks, selectToday],
-  buildDoneSections,
+  (doneTasks, today) =>
+    buildDoneSections(
+      doneTasks.map(({ task }) => task),
+      today,
+    ),
 );
 
 export const selectCalendarMonth = createAppSelector(
@@ -32,13 +28,22 @@ export const selectCalendarMonth = createAppSelector(
   groupTasksByDay,
 );
 
-// Cached per task, so that a change folds the text of one task again.
-const getSearchEntry = weakMapMemoize(createSearchEntry);
+// Cached per task, so that a change folds the text of one task again. weakMapMemoize is slower
+// here, because it allocates a cache node for every task.
+const searchEntryCache = new WeakMap<Task, SearchEntry>();
+
+function getSearchEntry({ task }: { task: Task }): SearchEntry {
+  let entry = searchEntryCache.get(task);
+  if (!entry) {
+    entry = createSearchEntry(task);
+    searchEntryCache.set(task, entry);
+  }
+  return entry;
+}
 
 const selectSearchEntries = createAppSelector(
   [selectOpenTasks, selectDoneTasks],
-  (openTasks, doneTasks) =>
-    [...openTasks.map(({ task }) => task), ...doneTasks].map((task) => getSearchEntry(task)),
+  (openTasks, doneTasks) => openTasks.map(getSearchEntry).concat(doneTasks.map(getSearchEntry)),
 );
 
 /** Open tasks by due, then done tasks, newest first. */

@@ -1,24 +1,32 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { compareByCompletion, parseDoneTask } from '../../domain/planSections';
 import { compareByDue, parseTask } from '../../domain/taskRules';
-import type { ParsedTask } from '../../domain/taskRules';
 import type { Task } from '../../domain/types';
 import type { RootState } from '../rootReducer';
 import { findTask } from '../taskShards';
 import type { TaskShards } from '../taskShards';
 import { createAppSelector } from './createAppSelector';
+import { createShardSorter } from './createShardSorter';
 
 const selectTaskShards = (state: RootState): TaskShards => state.tasks;
-
-// Cached per shard, so a change parses the dates of one shard and not those of every task.
-const parseOpenTasks = weakMapMemoize((shard: Task[]): ParsedTask[] =>
-  shard.filter((task) => task.status === 'open').map(parseTask),
-);
 
 export const selectAllTasks = createAppSelector([selectTaskShards], (shards) => shards.flat());
 
 /** The open tasks, sorted by `compareByDue`. */
-export const selectOpenTasks = createAppSelector([selectTaskShards], (shards) =>
-  shards.flatMap((shard) => parseOpenTasks(shard)).sort(compareByDue),
+export const selectOpenTasks = createAppSelector(
+  [selectTaskShards],
+  createShardSorter(
+    (shard) => shard.filter((task) => task.status === 'open').map(parseTask),
+    compareByDue,
+  ),
+);
+
+/** The done tasks, sorted by `compareByCompletion`. */
+export const selectDoneTasks = createAppSelector(
+  [selectTaskShards],
+  createShardSorter(
+    (shard) => shard.filter((task) => task.status === 'done').map(parseDoneTask),
+    compareByCompletion,
+  ),
 );
 
 export function selectTaskById(state: RootState, taskId: string): Task | null {
