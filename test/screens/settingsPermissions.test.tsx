@@ -124,6 +124,18 @@ test.each(['notifications', 'location', 'backgroundLocation'])(
   },
 );
 
+test('switching Location off after a failed fix keeps the current place for good', async () => {
+  const { controls } = await openSettings({ settings: ALL_ON });
+  await controls.setServiceFault('location', 'error');
+  await controls.resumeApp();
+
+  await toggleSwitch('Location');
+  await openTab('Now');
+  await controls.advanceClock(24 * 60);
+
+  expect(screen.getByRole('button', { name: 'Work · manual' })).toBeOnTheScreen();
+});
+
 describe('with approximate location', () => {
   test('alerts stay off with a banner, and background location is not requested', async () => {
     const { device } = await openSettings({ isLocationApproximate: true });
