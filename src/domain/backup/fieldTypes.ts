@@ -31,7 +31,7 @@ export const OBJECT = createGuardedType('a group of fields', isJsonObject);
 
 export const ARRAY = createGuardedType<unknown[]>('a list', Array.isArray);
 
-const STRING_ARRAY = createGuardedType(
+export const STRING_ARRAY = createGuardedType(
   'a list of text values',
   (value): value is string[] =>
     Array.isArray(value) && value.every((item) => typeof item === 'string'),
