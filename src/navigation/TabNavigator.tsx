@@ -18,7 +18,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Now" component={NowScreen} />
       <Tabs.Screen name="Plan" component={PlanScreen} />

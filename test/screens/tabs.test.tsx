@@ -55,3 +55,14 @@ test('with every feature off, permissions that are granted are not used', async 
 
   for (const deviceRead of deviceReads) expect(deviceRead).not.toHaveBeenCalled();
 });
+
+// With `freezeOnBlur`, this sequence keeps React re-rendering the suspended tabs without end.
+test('the app still responds after a resume once every tab has been visited', async () => {
+  const { controls } = await renderApp({});
+  for (const name of TAB_NAMES) await openTab(name);
+
+  await controls.resumeApp();
+  await openTab('Now');
+
+  expect(screen.getByRole('tab', { name: 'Now' })).toBeSelected();
+});
