@@ -33,3 +33,15 @@ export function findFeatureBlocker(
   }
   return null;
 }
+
+/** Whether `permissions` now meets the requirement that `blocker` names. */
+export function isBlockerResolved(
+  blocker: FeatureBlocker,
+  permissions: DeviceState['permissions'],
+): boolean {
+  if (blocker === 'regionRegistration') return false;
+  if (blocker === 'approximateLocation') {
+    return permissions.location?.status === 'granted' && !permissions.location.isApproximate;
+  }
+  return permissions[blocker]?.status === 'granted';
+}

@@ -85,6 +85,26 @@ describe.each([
     expect(getSwitch(title)).not.toBeChecked();
     expect(screen.getByText(expectedBanner)).toBeOnTheScreen();
   });
+
+  test('loses its banner once the permission is granted in system settings', async () => {
+    const { controls } = await openSettings({ permissionResponses: { [permission]: 'denied' } });
+    await switchOn(title);
+
+    await controls.setPermission(permission, 'granted');
+
+    expect(screen.queryByText(expectedBanner)).toBeNull();
+  });
+});
+
+test("Location's banner goes when the flow for alerts obtains the permission", async () => {
+  const { controls } = await openSettings({ permissionResponses: { location: 'denied' } });
+  await switchOn('Location');
+  await controls.setPermissionResponse('location', 'granted');
+
+  await switchOn('Arrival alerts');
+
+  expect(getSwitch('Location')).toBeChecked();
+  expect(screen.queryByText('Location access is turned off.')).toBeNull();
 });
 
 test('refused notifications lead to no location prompt', async () => {
@@ -145,6 +165,16 @@ describe('with approximate location', () => {
     expect(getSwitch('Arrival alerts')).not.toBeChecked();
     expect(screen.getByText('Alerts need precise location.')).toBeOnTheScreen();
     expect(device.state.requestedPermissions).not.toContain('backgroundLocation');
+  });
+
+  test('the banner goes once precise location is switched on', async () => {
+    const { controls, device } = await openSettings({ isLocationApproximate: true });
+    await switchOn('Arrival alerts');
+    device.update({ isLocationApproximate: false });
+
+    await controls.resumeApp();
+
+    expect(screen.queryByText('Alerts need precise location.')).toBeNull();
   });
 
   test('alerts that were on go off on resume', async () => {

@@ -2,6 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 import type { Instant, LocalePreferences } from '../../domain/types';
 import type { Permission, PermissionName } from '../../services/PermissionGateway';
+import { FEATURES, isBlockerResolved } from '../featureRequirements';
 
 export type Feature = 'location' | 'alerts' | 'calendar' | 'reminders';
 
@@ -53,6 +54,12 @@ export const deviceSlice = createSlice({
     },
     permissionsRead(state, action: PayloadAction<DeviceState['permissions']>) {
       Object.assign(state.permissions, action.payload);
+      for (const feature of FEATURES) {
+        const blocker = state.featureBlockers[feature];
+        if (blocker && isBlockerResolved(blocker, state.permissions)) {
+          delete state.featureBlockers[feature];
+        }
+      }
     },
     featureBlocked(state, action: PayloadAction<{ feature: Feature; blocker: FeatureBlocker }>) {
       state.featureBlockers[action.payload.feature] = action.payload.blocker;

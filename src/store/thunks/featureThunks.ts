@@ -95,9 +95,7 @@ export function reconcileFeatures(): AppThunk {
     for (const feature of FEATURES) {
       const { settings, device } = getState();
       const blocker = findFeatureBlocker(feature, device.permissions);
-      if (blocker === null && device.featureBlockers[feature] !== 'regionRegistration') {
-        dispatch(featureUnblocked(feature));
-      } else if (blocker !== null && settings[FEATURE_SETTINGS[feature]]) {
+      if (blocker !== null && settings[FEATURE_SETTINGS[feature]]) {
         dispatch(featureBlocked({ feature, blocker }));
         await dispatch(disableFeature(feature));
       }
