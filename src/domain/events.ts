@@ -1,5 +1,5 @@
-import { formatFullDay, formatTime, formatTimeRange } from './dateLabels';
-import { getDayKey, getDueMs, getStartMs } from './dates';
+import { formatDateValue, formatFullDay, formatTime, formatTimeRange } from './dateLabels';
+import { getDayKey, getDueMs, getStartMs, toDayKey } from './dates';
 import type { CalendarEvent, DayKey } from './types';
 
 export function getEventTitle(event: CalendarEvent): string {
@@ -64,9 +64,14 @@ export function formatNextEvent(
   nowMs: number,
   uses24HourClock: boolean,
 ): string {
-  const availability =
-    getStartMs(event.start) > nowMs
-      ? `Free until ${formatTime(event.start, uses24HourClock)}`
-      : `Busy until ${formatTime(event.end, uses24HourClock)}`;
-  return `${availability} · ${getEventTitle(event)}`;
+  const title = getEventTitle(event);
+  if (getStartMs(event.start) > nowMs) {
+    return `Free until ${formatTime(event.start, uses24HourClock)} · ${title}`;
+  }
+  const today = toDayKey(nowMs);
+  const endLabel =
+    getLastMs(event) > getDueMs(today)
+      ? formatDateValue(event.end, { today, uses24HourClock })
+      : formatTime(event.end, uses24HourClock);
+  return `Busy until ${endLabel} · ${title}`;
 }

@@ -161,4 +161,12 @@ describe("Now's event line", () => {
 
     expect(screen.queryByText(/^Free until/)).toBeNull();
   });
+
+  test('names the day on which a multi-day event ends', async () => {
+    await renderCalendarApp({
+      events: [{ title: 'Offsite', start: '2027-03-11T09:00', end: '2027-03-13T17:00' }],
+    });
+
+    expect(screen.getByText('Busy until Sat 17:00 · Offsite')).toBeOnTheScreen();
+  });
 });
