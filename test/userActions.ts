@@ -39,10 +39,14 @@ function getCellTop(element) {
   return position === 'absolute' && top !== undefined ? top : getCellTop(element.parent);
 }
 
-/** The titles of the visible task rows from top to bottom. FlashList does not mount them in order. */
-export function getTaskTitles() {
+/** The labels of the matching list rows from top to bottom. FlashList does not mount them in order. */
+export function getRowLabels(labelPattern) {
   return screen
-    .queryAllByRole('checkbox', { name: /^Complete / })
+    .queryAllByLabelText(labelPattern)
     .sort((a, b) => getCellTop(a) - getCellTop(b))
-    .map((checkbox) => checkbox.props.accessibilityLabel.replace('Complete ', ''));
+    .map((row) => row.props.accessibilityLabel ?? row.props['aria-label']);
+}
+
+export function getTaskTitles() {
+  return getRowLabels(/^Complete /).map((label) => label.replace('Complete ', ''));
 }

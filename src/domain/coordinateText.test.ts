@@ -8,12 +8,14 @@ test.each([
   ['−33.87', 'latitude', -33.87],
   ['33.87° S', 'latitude', -33.87],
   ['52.52n', 'latitude', 52.52],
+  ['52°30′', 'latitude', 52.5],
+  [`13°07'30.0"W`, 'longitude', -13.125],
   ['74.006° W', 'longitude', -74.006],
 ])('%p as a %s is %d', (text, axis, expectedDegrees) => {
   expect(parseDegrees(text, axis)).toBe(expectedDegrees);
 });
 
-test.each(['', '-', 'north', '52.5.2', '1e1', '0x10', '52°31′12″', '13.4° E'])(
+test.each(['', '-', 'north', '52.5.2', '1e1', '0x10', '52°75′', '13.4° E'])(
   '%p is not a latitude',
   (text) => {
     expect(parseDegrees(text, 'latitude')).toBeNull();
@@ -22,6 +24,7 @@ test.each(['', '-', 'north', '52.5.2', '1e1', '0x10', '52°31′12″', '13.4° 
 
 test.each([
   ['52.52, 13.405', '52.52', '13.405'],
+  [`52°31'12.0"N 13°24'18.0"E`, `52°31'12.0"N`, `13°24'18.0"E`],
   ['52.52,13.405', '52.52', '13.405'],
   ['52.52 13.405\n', '52.52', '13.405'],
   ['52,52, 13,405', '52,52', '13,405'],

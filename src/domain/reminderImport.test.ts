@@ -45,5 +45,7 @@ test.each([
   [0, 3, '0 imported, 3 already here'],
   [0, 0, 'No open reminders to import'],
 ])('%i new and %i known reminders read %p', (importedCount, existingCount, expectedMessage) => {
-  expect(formatImportResult({ importedCount, existingCount })).toBe(expectedMessage);
+  expect(formatImportResult({ importedCount, existingCount, shortenedCount: 0 })).toBe(
+    expectedMessage,
+  );
 });

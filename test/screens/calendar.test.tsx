@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { getRowLabels } from '../getRowLabels';
 import { renderApp } from '../renderApp';
-import { enterText, getTaskTitles, openTab, press } from '../userActions';
+import { enterText, getRowLabels, getTaskTitles, openTab, press } from '../userActions';
 
 const REVIEW = { title: 'Design review', start: '2027-03-11T14:00', end: '2027-03-11T15:00' };
 

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { getRowLabels } from '../getRowLabels';
 import { renderApp } from '../renderApp';
-import { enterText, openTab, press } from '../userActions';
+import { enterText, getRowLabels, openTab, press } from '../userActions';
 
 const TASKS = [
   { title: 'Print the slides', placeId: 'work' },

@@ -30,6 +30,14 @@ test('Settings has reminder rows on iOS and none on Android', async () => {
   expect(rows).toHaveLength(Platform.select({ ios: 2, android: 0 }));
 });
 
+test('the result says when notes had to be cut', async () => {
+  await openSettings({ reminders: [{ title: 'Minutes', notes: 'x'.repeat(5001) }] });
+
+  await importReminders();
+
+  expect(screen.getByText(/^1 imported\. 1 very long note was cut/)).toBeOnTheScreen();
+});
+
 test('reminders become open tasks at Anywhere with their due', async () => {
   const { readTasks } = await openSettings();
 

@@ -1,8 +1,8 @@
 import { v4 as createUuid } from 'uuid';
-import { findNewReminders, toTaskFields } from '../../domain/reminderImport';
+import { findNewReminders, hasOverlongNotes, toTaskFields } from '../../domain/reminderImport';
 import type { ImportResult } from '../../domain/reminderImport';
 import { createTask } from '../../domain/tasks';
-import type { DeviceCalendar } from '../../domain/types';
+import type { DeviceCalendar, Reminder } from '../../domain/types';
 import { UserError } from '../../domain/UserError';
 import { withTimeout } from '../../services/withTimeout';
 import { selectAnywherePlace } from '../selectors/placeSelectors';
@@ -16,18 +16,22 @@ export function importReminders(): AppThunk<Promise<ImportResult>> {
     const reminders = await withTimeout(services.calendarSource.listOpenReminders()).catch(() => {
       throw new UserError("Couldn't read your reminders. Nothing was imported.");
     });
-    let importedCount = 0;
+    let newReminders: Reminder[] = [];
     await commitChange((state) => {
       const placeId = selectAnywherePlace(state).id;
       const nowMs = services.clock.getNowMs();
+      newReminders = findNewReminders(reminders, selectAllTasks(state));
       // Consecutive creation times keep the order that the tasks had in Reminders.
-      const tasks = findNewReminders(reminders, selectAllTasks(state)).map((reminder, index) =>
+      const tasks = newReminders.map((reminder, index) =>
         createTask(createUuid(), { ...toTaskFields(reminder), placeId }, nowMs + index),
       );
-      importedCount = tasks.length;
       return [tasksSaved(tasks)];
     });
-    return { importedCount, existingCount: reminders.length - importedCount };
+    return {
+      importedCount: newReminders.length,
+      existingCount: reminders.length - newReminders.length,
+      shortenedCount: newReminders.filter(hasOverlongNotes).length,
+    };
   };
 }
 
