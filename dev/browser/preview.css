@@ -68,3 +68,12 @@
   font: inherit;
   cursor: pointer;
 }
+
+/*
+ * The web stack hides a covered screen with `display: none`. FlashList then measures every row as
+ * 0 high and mounts them all. A phone keeps the layout of a covered screen, and so does this.
+ */
+.dev-phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -10,14 +10,6 @@ async function openNewTask(title) {
   await enterText('Title', title);
 }
 
-async function pickDayInMay(field, dayName) {
-  await press(field);
-  await press('Next month');
-  await press('Next month');
-  await press(dayName, 'radio');
-  await press('Done');
-}
-
 test('1. the Study preset creates its five places and no tasks', async () => {
   const { readStoredData } = await renderApp();
 
@@ -95,8 +87,14 @@ test('6. a due before the start blocks Save', async () => {
   const { readStoredData } = await renderApp({});
 
   await openNewTask('Plan the trip');
-  await pickDayInMay('Start', 'Monday 10 May');
-  await pickDayInMay('Due', 'Sunday 9 May');
+  await press('Start');
+  await press('Next month');
+  await press('Next month');
+  await press('Monday 10 May', 'radio');
+  await press('Done');
+  await press('Due');
+  await press('Sunday 9 May', 'radio');
+  await press('Done');
   await press('Save');
 
   expect(screen.getByText('Due must be after start')).toBeOnTheScreen();

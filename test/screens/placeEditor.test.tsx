@@ -27,7 +27,9 @@ test('a name alone makes a physical place with a 150 m radius and no pin', async
 
   await press('Save');
 
-  expect(screen.getByRole('button', { name: /^Gym, No tasks · no pin yet/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /^Gym, No tasks, Add a pin to detect it/ }),
+  ).toBeOnTheScreen();
   expect(await readNewPlaces()).toMatchObject([
     { kind: 'physical', radiusM: 150, latitude: null, arrivalAlert: false },
   ]);

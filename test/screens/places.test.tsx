@@ -60,7 +60,7 @@ describe('reordering', () => {
     await controls.restartApp();
     await openTab('Places');
 
-    const names = getRowLabels(/ tasks · /).map((label) => label.split(',')[0]);
+    const names = getRowLabels(/, No tasks/).map((label) => label.split(',')[0]);
     expect(names).toEqual(['Work', 'Online', 'Home']);
   });
 
