@@ -52,7 +52,7 @@ class AppDriver {
 
   /** Drags from a quarter of the way across `locator`, and keeps the pointer down. */
   async startDrag(locator, deltaX, deltaY) {
-    await this.waitUntilStill();
+    await this.waitForAnimations();
     const { x, y, width, height } = await locator.boundingBox();
     await locator.hover({ position: { x: width / 4, y: height / 2 } });
     await this.page.mouse.down();
@@ -69,7 +69,7 @@ class AppDriver {
   }
 
   /** Resolves once no element has moved or faded for several frames. Spinners are ignored. */
-  waitUntilStill() {
+  waitForAnimations() {
     return this.page.evaluate(async () => {
       const describeLayout = () =>
         [...document.querySelectorAll('div:not([role=progressbar] *)')]

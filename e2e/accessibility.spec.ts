@@ -21,7 +21,7 @@ for (const { name, enterState } of ALL_STATES) {
     await enterState(app, consoleProblems);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
-      await app.waitUntilStill();
+      await app.waitForAnimations();
       expect(await findSeriousViolations(page), colorScheme).toEqual([]);
     }
   });

@@ -19,7 +19,7 @@ test('a task added on the first run is still there after a reload', async ({ app
   await expect(app.getControl('Water the plants, Tomorrow, Home')).toBeVisible();
 });
 
-test('a swipe to the right completes a task for good', async ({ app, page }) => {
+test('a swipe to the right completes a task, also after a reload', async ({ app, page }) => {
   await app.loadScenario({ tasks: [SHELF_TASK] });
 
   await app.swipeTask('Fix the shelf', 140);
@@ -33,7 +33,7 @@ test('a short swipe neither completes nor opens a task', async ({ app, page }) =
   await app.loadScenario({ tasks: [SHELF_TASK] });
 
   await app.swipeTask('Fix the shelf', 45);
-  await app.waitUntilStill();
+  await app.waitForAnimations();
 
   await expect(app.getControl('Complete Fix the shelf', 'checkbox')).not.toBeChecked();
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -83,7 +83,7 @@ test('with 10,000 tasks Now mounts only the rows near the screen', async ({ app,
 
   await page.mouse.move(195, 400);
   await page.mouse.wheel(0, 20_000);
-  await app.waitUntilStill();
+  await app.waitForAnimations();
 
   await expect(page.getByRole('checkbox').first()).toBeAttached();
   expect(await page.getByRole('checkbox').count()).toBeLessThan(40);

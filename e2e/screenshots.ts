@@ -15,7 +15,7 @@ for (const viewport of VIEWPORTS) {
         await enterState(app, consoleProblems);
         for (const colorScheme of COLOR_SCHEMES) {
           await page.emulateMedia({ colorScheme });
-          await app.waitUntilStill();
+          await app.waitForAnimations();
           await page.screenshot({
             path: `screenshots/${viewport.width}/${name}-${colorScheme}.png`,
           });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { TAB_ROLE } from '../src/components/ui/Touchable';
 import { advanceTime } from './renderApp';
 
 const SWIPE_DISTANCE = 140;
@@ -12,8 +13,21 @@ export async function press(name, role = 'button') {
   await advanceTime();
 }
 
+/** Matches a tab's name with or without its count badge. */
+function createTabPattern(name) {
+  return new RegExp(`^${name}(, \\d+)?$`);
+}
+
 export function openTab(name) {
-  return press(new RegExp(`^${name}`), 'tab');
+  return press(createTabPattern(name), TAB_ROLE);
+}
+
+export function getTab(name) {
+  return screen.getByRole(TAB_ROLE, { name: createTabPattern(name) });
+}
+
+export function getContextChip() {
+  return screen.getByRole('button', { name: / · (auto|manual)$/ });
 }
 
 export async function enterText(label, text) {

@@ -12,7 +12,7 @@ interface DevPanelProps {
   controls: DevControls;
 }
 
-const FARAWAY_COORDINATE = { latitude: 48.137, longitude: 11.575 };
+const OUT_OF_REGION_COORDINATE = { latitude: 48.137, longitude: 11.575 };
 const CLOCK_STEPS = { '+10 min': 10, '+1 h': 60, '+1 day': 24 * 60 };
 const PERMISSION_STATUSES = ['undetermined', 'granted', 'denied'] as const;
 const SERVICE_FAULTS = [null, 'error', 'timeout'] as const;
@@ -106,7 +106,7 @@ export function DevPanel({ launcher, controls }: DevPanelProps): ReactElement {
             arrive at {place.name}
           </button>
         ))}
-        <button onClick={() => controls.setLocation(FARAWAY_COORDINATE)}>leave</button>
+        <button onClick={() => controls.setLocation(OUT_OF_REGION_COORDINATE)}>leave</button>
         <button onClick={() => controls.setNetworkReachability(!state.isOnline)}>
           {state.isOnline ? 'disconnect' : 'connect'}
         </button>

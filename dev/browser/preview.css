@@ -77,3 +77,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* Gesture Handler turns off touch scrolling on its views. A phone scrolls a list of swipeable rows. */
+.dev-phone [style*='touch-action: none']:has([role='checkbox']) {
+  touch-action: pan-y !important;
+}

@@ -7,7 +7,7 @@ import type { FakeDevice } from './FakeDevice';
 export class FakeAppHost implements AppHost {
   readonly appVersion = version;
   appliedTheme: ThemePreference | null = null;
-  isSplashScreenVisible = true;
+  readonly announcedMessages: string[] = [];
   private backListeners: (() => void)[] = [];
 
   constructor(
@@ -34,9 +34,11 @@ export class FakeAppHost implements AppHost {
     this.appliedTheme = preference;
   }
 
-  hideSplashScreen(): void {
-    this.isSplashScreenVisible = false;
+  announceMessage(message: string): void {
+    this.announcedMessages.push(message);
   }
+
+  readonly hideSplashScreen = (): void => undefined;
 
   simulateBackPress(): void {
     this.backListeners.at(-1)?.();

@@ -1,6 +1,7 @@
 import { getDayKey, isAllDay, toInstant } from '../../src/domain/dates';
+import { createInitialData } from '../../src/domain/initialData';
 import { createPlace, getAnywherePlace } from '../../src/domain/places';
-import { createInitialData, createPresetPlaces } from '../../src/domain/presets';
+import { createPresetPlaces } from '../../src/domain/presets';
 import { createTask } from '../../src/domain/tasks';
 import type {
   AlertLog,

@@ -11,7 +11,7 @@ async function openPlaceEditor(app, name, scenario) {
   await app.expectText('Edit place');
 }
 
-async function useLocationWithFault(app, fault, expectedText) {
+async function requestFixWithFault(app, fault, expectedText) {
   await openPlaceEditor(app, 'Errands', createWorkday());
   await app.runControl('setServiceFault', 'location', fault);
   await app.press('Use current location');
@@ -31,8 +31,8 @@ export const PLACE_STATES = {
   'editor-no-map': (app) =>
     openPlaceEditor(app, 'Work', createWorkday({ device: { serviceFaults: { map: 'error' } } })),
   'editor-online': (app) => openPlaceEditor(app, 'Online', createWorkday()),
-  locating: (app) => useLocationWithFault(app, 'timeout', 'Locating…'),
-  'location-failure': (app) => useLocationWithFault(app, 'error', "Couldn't get your location"),
+  locating: (app) => requestFixWithFault(app, 'timeout', 'Locating…'),
+  'location-failure': (app) => requestFixWithFault(app, 'error', "Couldn't get your location"),
   async 'invalid-input'(app) {
     await openPlaces(app, createWorkday());
     await app.press('Add place');

@@ -70,7 +70,7 @@ export const CALENDAR_STATES = {
     openCalendar(
       app,
       { device: { permissions: { calendar: 'denied' } } },
-      'Calendar access is turned off',
+      'Calendar access is off',
     ),
   'read-failure': (app) =>
     openCalendar(

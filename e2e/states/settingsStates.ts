@@ -19,7 +19,7 @@ async function saveBackup(app) {
   await openSettings(app, ALL_ON);
   const download = app.page.waitForEvent('download');
   await app.press(/^Save a backup/);
-  await app.expectText('Made a backup');
+  await app.expectText('Backup ready');
   return (await download).path();
 }
 
@@ -37,12 +37,12 @@ export const SETTINGS_STATES = {
   'all-off': (app) => openSettings(app, {}),
   'all-on': (app) => openSettings(app, ALL_ON),
   'denied-location': (app) =>
-    showDenials(app, { permissions: { location: 'denied' } }, 'Location access is turned off'),
+    showDenials(app, { permissions: { location: 'denied' } }, 'Location access is off'),
   'denied-others': (app) =>
     showDenials(
       app,
       { permissions: { notifications: 'denied', calendar: 'denied', reminders: 'denied' } },
-      'Reminders access is turned off',
+      'Reminders access is off',
     ),
   'denied-background': (app) =>
     showDenials(app, { permissions: { backgroundLocation: 'denied' } }, '“Always”'),

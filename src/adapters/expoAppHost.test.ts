@@ -1,4 +1,4 @@
-import { Appearance, BackHandler } from 'react-native';
+import { AccessibilityInfo, Appearance, BackHandler } from 'react-native';
 import { setAppState } from '../../test/mocks/appState';
 import { expoAppHost } from './expoAppHost';
 
@@ -10,6 +10,12 @@ function recordForegroundChanges(states) {
   states.forEach(setAppState);
   return changes;
 }
+
+test('an announcement waits for what the screen reader is saying', () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
+  expoAppHost.announceMessage('Saved');
+  expect(announce).toHaveBeenCalledWith('Saved', { queue: true });
+});
 
 test('the version comes from the app config', () => {
   expect(expoAppHost.appVersion).toBe('1.2.3');

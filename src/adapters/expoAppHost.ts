@@ -1,7 +1,13 @@
 import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
 import * as SplashScreen from 'expo-splash-screen';
-import { Appearance, AppState, BackHandler, type AppStateStatus } from 'react-native';
+import {
+  AccessibilityInfo,
+  Appearance,
+  AppState,
+  BackHandler,
+  type AppStateStatus,
+} from 'react-native';
 import type { AppHost } from '../services/AppHost';
 
 // iOS is `inactive` under a system prompt. Android has no such state and reports `background`.
@@ -35,6 +41,10 @@ export const expoAppHost: AppHost = {
 
   applyTheme(preference) {
     Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  },
+
+  announceMessage(message) {
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   },
 
   hideSplashScreen: () => SplashScreen.hide(),

@@ -22,7 +22,7 @@ test('sharing again replaces the earlier file', async () => {
 
 test('a picked file has its size in bytes although the provider reports none', async () => {
   chooseDocument(BACKUP);
-  expect(await expoFileGateway.pickFile()).toMatchObject({ name: 'backup.json', sizeBytes: 17 });
+  expect(await expoFileGateway.pickFile()).toMatchObject({ sizeBytes: 17 });
 });
 
 test('a picked file can be read', async () => {
@@ -53,7 +53,7 @@ if (Platform.OS === 'android') {
     'a .json file reported as %s can be picked',
     async (mimeType) => {
       chooseDocument({ ...BACKUP, mimeType });
-      expect(await expoFileGateway.pickFile()).toMatchObject({ name: 'backup.json' });
+      expect(await expoFileGateway.pickFile()).toMatchObject({ sizeBytes: 17 });
     },
   );
 }

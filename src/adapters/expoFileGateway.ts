@@ -37,7 +37,7 @@ export const expoFileGateway: FileGateway = {
 
     // The size comes from the copy, because Android's providers may omit `asset.size`.
     const file = new File(asset.uri);
-    return { name: asset.name, sizeBytes: file.size, readText: () => file.text() };
+    return { sizeBytes: file.size, readText: () => file.text() };
   },
 
   async clearTemporaryFiles() {

@@ -1,5 +1,5 @@
 import { getNextMidnightMs } from './dates';
-import { compareByDue, compareTimes, getTaskBucket, isOverdue } from './taskRules';
+import { compareByDue, compareTimes, getTaskBucket, isBlockAhead, isOverdue } from './taskRules';
 import type { ParsedTask, TaskContext } from './taskRules';
 import type { DateValue, Place, Task } from './types';
 
@@ -72,10 +72,7 @@ export function findNextTask(sections: NowSections, context: TaskContext): NextT
   for (const { task, startMs, blockStartMs } of [...sections.scheduled, ...sections.waiting]) {
     if (!context.matchedPlaceIds.has(task.placeId)) continue;
     const startedMs = Math.max(startMs ?? context.nowMs, context.nowMs);
-    const waitsForBlock =
-      blockStartMs !== null &&
-      blockStartMs > startedMs &&
-      blockStartMs < getNextMidnightMs(startedMs);
+    const waitsForBlock = isBlockAhead(blockStartMs, startedMs, getNextMidnightMs(startedMs));
     const availableMs = waitsForBlock ? blockStartMs : startedMs;
     const availableAt = waitsForBlock ? task.scheduledStart : task.startAt;
     if (availableAt !== null && availableMs < nextMs) {

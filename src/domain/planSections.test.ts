@@ -1,4 +1,5 @@
-import { buildDoneSections, buildPlanSections } from './planSections';
+import { buildDoneSections } from './doneTasks';
+import { buildPlanSections } from './planSections';
 import { compareByDue, parseTask } from './taskRules';
 import { createTask } from './tasks';
 

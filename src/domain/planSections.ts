@@ -1,14 +1,12 @@
-import { addCalendarDays, getStartMs, toDayKey, toInstant } from './dates';
+import { addCalendarDays, toDayKey } from './dates';
 import { createDayRange } from './dayRange';
 import { isOverdue, needsPlanning } from './taskRules';
 import type { ParsedTask } from './taskRules';
-import { compareStrings } from './text';
 import type { DayKey, Task } from './types';
 
 export type PlanSegment = 'inbox' | 'today' | 'upcoming' | 'overdue';
 
 export const UPCOMING_DAY_COUNT = 14;
-export const DONE_VISIBLE_DAY_COUNT = 30;
 
 export interface PlanSections {
   inbox: Task[];
@@ -16,17 +14,6 @@ export interface PlanSections {
   /** The days that hold a task, each with its tasks in order of time. */
   upcoming: { day: DayKey; tasks: Task[] }[];
   overdue: Task[];
-}
-
-/** A done task with its completion time parsed once, so that sorting compares numbers. */
-export interface DoneTask {
-  task: Task;
-  completedMs: number;
-}
-
-export interface DoneSections {
-  recent: Task[];
-  older: Task[];
 }
 
 /** `openTasks` must be sorted by `compareByDue`. */
@@ -65,24 +52,4 @@ export function buildPlanSections(
       tasks: entries.sort((a, b) => a.timeMs - b.timeMs).map(({ task }) => task),
     }));
   return { inbox, today, upcoming, overdue };
-}
-
-/** Separates the tasks done more than `DONE_VISIBLE_DAY_COUNT` days ago, keeping the order. */
-export function buildDoneSections(doneTasks: readonly Task[], today: DayKey): DoneSections {
-  const cutoff = toInstant(getStartMs(addCalendarDays(today, -DONE_VISIBLE_DAY_COUNT)));
-  const isRecent = (task: Task) => getCompletionTime(task) >= cutoff;
-  return { recent: doneTasks.filter(isRecent), older: doneTasks.filter((task) => !isRecent(task)) };
-}
-
-/** Most recently done first, then most recently created. */
-export function compareByCompletion(a: DoneTask, b: DoneTask): number {
-  return b.completedMs - a.completedMs || compareStrings(b.task.createdAt, a.task.createdAt);
-}
-
-export function parseDoneTask(task: Task): DoneTask {
-  return { task, completedMs: Date.parse(getCompletionTime(task)) };
-}
-
-function getCompletionTime(task: Task): string {
-  return task.completedAt ?? task.updatedAt;
 }

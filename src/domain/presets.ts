@@ -1,5 +1,5 @@
 import { createPlace } from './places';
-import type { AppData, Place, PresetId } from './types';
+import type { Place, PresetId } from './types';
 
 export const HOME_PLACE_ID = 'home';
 
@@ -9,7 +9,7 @@ const CAMPUS = createPlace({ id: 'campus', name: 'Campus', icon: 'campus' });
 const LIBRARY = createPlace({ id: 'library', name: 'Library', icon: 'library' });
 const ERRANDS = createPlace({ id: 'errands', name: 'Errands', icon: 'shop' });
 const ONLINE = createPlace({ id: 'online', name: 'Online', icon: 'online', kind: 'online' });
-const ANYWHERE = createPlace({
+export const ANYWHERE = createPlace({
   id: 'anywhere',
   name: 'Anywhere',
   icon: 'anywhere',
@@ -25,32 +25,4 @@ const PRESET_PLACES: Record<PresetId, Place[]> = {
 
 export function createPresetPlaces(presetId: PresetId): Place[] {
   return PRESET_PLACES[presetId].map((place, sortOrder) => ({ ...place, sortOrder }));
-}
-
-/** The data of a fresh install, before Onboarding. */
-export function createInitialData(): AppData {
-  return {
-    tasks: [],
-    places: [ANYWHERE],
-    contextState: {
-      mode: 'manual',
-      manualPlaceId: null,
-      manualUntil: null,
-      lastAutoPlaceId: null,
-      lastFixAt: null,
-    },
-    settings: {
-      onboardingDone: false,
-      presetId: 'none',
-      locationEnabled: false,
-      alertsEnabled: false,
-      calendarEnabled: false,
-      remindersEnabled: false,
-      calendarIds: [],
-      theme: 'system',
-      mapEnabled: false,
-      lastBackupAt: null,
-    },
-    alertLog: [],
-  };
 }

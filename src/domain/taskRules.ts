@@ -28,11 +28,7 @@ export function parseTask(task: Task): ParsedTask {
   };
 }
 
-export function isPlaceMatched(
-  place: Place,
-  currentPlaceId: string | null,
-  isOnline: boolean,
-): boolean {
+function isPlaceMatched(place: Place, currentPlaceId: string | null, isOnline: boolean): boolean {
   switch (place.kind) {
     case 'anywhere':
       return true;
@@ -65,15 +61,24 @@ export function needsPlanning(
   return task.startAt === null && task.dueAt === null && task.placeId === anywherePlaceId;
 }
 
+/** Whether a block begins after `timeMs` and on the same day, which ends at `midnightMs`. */
+export function isBlockAhead(
+  blockStartMs: number | null,
+  timeMs: number,
+  midnightMs: number,
+): blockStartMs is number {
+  return blockStartMs !== null && blockStartMs > timeMs && blockStartMs < midnightMs;
+}
+
 export function getTaskBucket(parsedTask: ParsedTask, context: TaskContext): TaskBucket {
   const { task, startMs, blockStartMs } = parsedTask;
   if (task.status === 'done') return 'done';
   if (needsPlanning(task, context.anywherePlaceId)) return 'planning';
   if (startMs !== null && startMs > context.nowMs) return 'waiting_time';
   if (!context.matchedPlaceIds.has(task.placeId)) return 'waiting_place';
-  const hasBlockLaterToday =
-    blockStartMs !== null && blockStartMs > context.nowMs && blockStartMs < context.nextMidnightMs;
-  return hasBlockLaterToday ? 'scheduled' : 'available';
+  return isBlockAhead(blockStartMs, context.nowMs, context.nextMidnightMs)
+    ? 'scheduled'
+    : 'available';
 }
 
 export function isOverdue({ task, dueMs }: ParsedTask, nowMs: number): boolean {

@@ -1,8 +1,9 @@
 import { number, object, string } from 'yup';
-import type { ObjectSchema, TestConfig } from 'yup';
+import type { ObjectSchema } from 'yup';
+import { createMaxLengthTest } from './createMaxLengthTest';
 import { isDueBeforeStart } from './dates';
 import { MAX_BLOCK_MINUTES, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH, MIN_BLOCK_MINUTES } from './limits';
-import { countCharacters, formatCount, formatNumber, toSingleLine } from './text';
+import { toSingleLine } from './text';
 import type { Task } from './types';
 
 export type TaskFormValues = Pick<
@@ -15,18 +16,6 @@ export const DUE_BEFORE_START_MESSAGE = 'Due must be after start';
 const BLOCK_LENGTH_MESSAGE = `A block lasts from ${MIN_BLOCK_MINUTES} minutes to ${MAX_BLOCK_MINUTES / 60} hours`;
 
 const blockMinutesSchema = number().integer().min(MIN_BLOCK_MINUTES).max(MAX_BLOCK_MINUTES);
-
-/** A yup test of the length in characters, whose message says how much to cut. */
-export function createMaxLengthTest(maxLength: number): TestConfig<string | undefined> {
-  return {
-    name: 'maxLength',
-    test: (value = '', { createError }) => {
-      const excessCount = countCharacters(value) - maxLength;
-      const message = `Too long by ${formatCount(excessCount, 'character')}; the limit is ${formatNumber(maxLength)}`;
-      return excessCount <= 0 || createError({ message });
-    },
-  };
-}
 
 export const taskSchema: ObjectSchema<TaskFormValues> = object({
   title: string()

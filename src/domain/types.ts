@@ -7,6 +7,8 @@ export type DayKey = string;
 /** A start, due or event boundary: an `Instant` when timed, a `DayKey` when all-day. */
 export type DateValue = string;
 
+export type DateField = 'startAt' | 'dueAt';
+
 export interface Task {
   id: string;
   title: string;

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useServices } from './useServices';
 
 /** Has the screen reader speak `message` whenever it appears or changes. */
 export function useAnnouncement(message: string | null | undefined): void {
+  const { appHost } = useServices();
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message) appHost.announceMessage(message);
+  }, [appHost, message]);
 }

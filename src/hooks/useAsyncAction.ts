@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { formatSaveError } from './useRunChange';
+import { formatSaveError } from '../store/formatSaveError';
 
 interface ActionOutcome {
   message: string;

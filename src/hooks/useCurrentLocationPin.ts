@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { Coordinate } from '../domain/types';
 import { readFix } from '../services/readFix';
 import type { FixFailure } from '../services/readFix';
 import { obtainPermission } from '../store/thunks/permissionThunks';
 import { useAppDispatch } from './useAppStore';
+import type { PlaceForm } from './usePlaceForm';
 import { useServices } from './useServices';
 
 export type PinFailure = FixFailure | 'denied';
@@ -11,12 +11,12 @@ export type PinFailure = FixFailure | 'denied';
 interface CurrentLocationPin {
   isLocating: boolean;
   failure: PinFailure | null;
-  locate: () => void;
+  requestFix: () => void;
 }
 
-/** Reads the current location for a pin, asking for permission when needed. */
+/** Pins the current location, unless the user enters another pin while it is being read. */
 export function useCurrentLocationPin(
-  onLocated: (pin: Coordinate) => void,
+  form: PlaceForm,
   locatesOnMount: boolean,
 ): CurrentLocationPin {
   const dispatch = useAppDispatch();
@@ -24,18 +24,20 @@ export function useCurrentLocationPin(
   const [status, setStatus] = useState<'idle' | 'locating' | PinFailure>(
     locatesOnMount ? 'locating' : 'idle',
   );
-  const handleLocated = useEffectEvent(onLocated);
+  const handleLocated = useEffectEvent(form.setPin);
+  const getPinText = useEffectEvent(() => `${form.values.latitude} ${form.values.longitude}`);
 
   useEffect(() => {
     let isCurrent = status === 'locating';
 
     async function readPin(): Promise<void> {
+      const initialPinText = getPinText();
       const isGranted = await dispatch(obtainPermission('location')).catch(() => false);
       const result = isGranted
         ? await readFix(locationSource, 'pin')
         : ({ fix: null, failure: 'denied' } as const);
       if (!isCurrent) return;
-      if (result.fix) handleLocated(result.fix);
+      if (result.fix && getPinText() === initialPinText) handleLocated(result.fix);
       setStatus(result.fix ? 'idle' : result.failure);
     }
 
@@ -48,6 +50,6 @@ export function useCurrentLocationPin(
   return {
     isLocating: status === 'locating',
     failure: status === 'idle' || status === 'locating' ? null : status,
-    locate: () => setStatus('locating'),
+    requestFix: () => setStatus('locating'),
   };
 }

@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import PencilOff from 'lucide-react-native/icons/pencil-off';
 import { useRef, useState } from 'react';
+import { formatSaveError } from '../store/formatSaveError';
 import type { AppThunk } from '../store/types';
 import { useAppDispatch } from './useAppStore';
 import { useDialog } from './useDialog';
-import { formatSaveError } from './useRunChange';
 import { useToast } from './useToast';
 
 interface EditorSubmit {

@@ -10,8 +10,8 @@ import { useRunChange } from './useRunChange';
 interface FeatureSwitch {
   isEnabled: boolean;
   /** Requests what the feature needs, and resolves to whether it is on afterwards. */
-  enable: () => Promise<boolean>;
-  toggle: () => void;
+  requestFeature: () => Promise<boolean>;
+  toggleFeature: () => void;
 }
 
 const ALERT_EXPLANATION: DialogRequest = {
@@ -31,7 +31,7 @@ export function useFeature(feature: Feature): FeatureSwitch {
     (state) => findFeatureBlocker(feature, state.device.permissions) !== null,
   );
 
-  async function enable(): Promise<boolean> {
+  async function requestFeature(): Promise<boolean> {
     if (isEnabled) return true;
     const needsExplanation = feature === 'alerts' && needsPermission;
     if (needsExplanation && !(await showDialog(ALERT_EXPLANATION))) return false;
@@ -41,7 +41,7 @@ export function useFeature(feature: Feature): FeatureSwitch {
 
   return {
     isEnabled,
-    enable,
-    toggle: () => void (isEnabled ? runChange(disableFeature(feature)) : enable()),
+    requestFeature,
+    toggleFeature: () => void (isEnabled ? runChange(disableFeature(feature)) : requestFeature()),
   };
 }

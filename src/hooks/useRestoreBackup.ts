@@ -1,21 +1,23 @@
+import { useStore } from 'react-redux';
 import { formatContents } from '../domain/backup/backupLabels';
 import type { RestoreResult } from '../domain/backup/backupLabels';
 import { FEATURE_SETTINGS, FEATURES } from '../store/featureRequirements';
+import type { RootState } from '../store/rootReducer';
 import { selectAllTasks } from '../store/selectors/taskSelectors';
 import { restoreBackup } from '../store/thunks/backupThunks';
-import type { AppThunk } from '../store/types';
 import { useAppDispatch } from './useAppStore';
 import { useChooseBackup } from './useChooseBackup';
 import { useToast } from './useToast';
 
-/** Returns the restore flow, which resolves to null when the user backs out. */
+/** Returns the restore flow, which resolves to null when the user cancels. */
 export function useRestoreBackup(): () => Promise<RestoreResult | null> {
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const chooseBackup = useChooseBackup();
   const showToast = useToast();
 
-  const runRestore: AppThunk<Promise<RestoreResult | null>> = async (_dispatch, getState) => {
-    const state = getState();
+  return async () => {
+    const state = store.getState();
     const contents = formatContents({ tasks: selectAllTasks(state), places: state.places });
     const backup = await chooseBackup(
       state.settings.onboardingDone ? `your settings and the ${contents}` : null,
@@ -25,12 +27,10 @@ export function useRestoreBackup(): () => Promise<RestoreResult | null> {
     showToast(null);
     await dispatch(restoreBackup(backup));
 
-    const { settings } = getState();
+    const { settings } = store.getState();
     const hasDisabledFeature = FEATURES.map((feature) => FEATURE_SETTINGS[feature]).some(
       (setting) => backup.data.settings[setting] && !settings[setting],
     );
     return { data: backup.data, hasDisabledFeature };
   };
-
-  return () => dispatch(runRestore);
 }

@@ -1,11 +1,11 @@
 import { formatDateValue } from '../domain/dateLabels';
-import type { DateValue, Task } from '../domain/types';
+import type { DateField, DateValue, Task } from '../domain/types';
 import { selectLabelContext } from '../store/selectors/deviceSelectors';
 import { changeTasks } from '../store/thunks/taskThunks';
 import { useAppSelector } from './useAppStore';
 import { useUndoableChange } from './useUndoableChange';
 
-type SetTaskDate = (task: Task, field: 'startAt' | 'dueAt', value: DateValue) => Promise<boolean>;
+type SetTaskDate = (task: Task, field: DateField, value: DateValue) => Promise<boolean>;
 
 /** Stores one date of a task and offers Undo. Resolves to whether it was stored. */
 export function useSetTaskDate(): SetTaskDate {

@@ -19,7 +19,7 @@ interface StorageRecovery {
 }
 
 /**
- * The ways out of unreadable data. Those that write reload the app afterwards, because an arrival
+ * The recovery actions for unreadable data. Those that write reload the app afterwards, because an arrival
  * may meanwhile have opened a store on the replaced rows.
  */
 export function useStorageRecovery(): StorageRecovery {

@@ -10,7 +10,7 @@ import { needsPlanning } from '../domain/taskRules';
 import { applyTaskChanges, createTask } from '../domain/tasks';
 import { taskSchema } from '../domain/taskSchema';
 import type { TaskFormValues } from '../domain/taskSchema';
-import type { DateValue, DayKey, Instant, Task } from '../domain/types';
+import type { DateField, DateValue, DayKey, Instant, Task } from '../domain/types';
 import { selectLabelContext } from '../store/selectors/deviceSelectors';
 import { selectTaskContext } from '../store/selectors/nowSelectors';
 import { selectPlaceOrAnywhere } from '../store/selectors/placeSelectors';
@@ -35,7 +35,7 @@ export interface TaskForm {
   errors: FieldErrors<TaskFormValues>;
   destination: string;
   saveError: string | null;
-  setDate: (field: 'startAt' | 'dueAt', value: DateValue | null) => void;
+  setDate: (field: DateField, value: DateValue | null) => void;
   setBlock: (block: Block | null) => void;
   setPlaceId: (placeId: string) => void;
   submitTask: () => void;
@@ -76,7 +76,7 @@ export function useTaskForm(taskId: string | undefined, dueAt: DayKey | null): T
   const { today } = labelContext;
   const startDay = getDayKey(draft.startAt ?? today);
 
-  function setDate(field: 'startAt' | 'dueAt', value: DateValue | null): void {
+  function setDate(field: DateField, value: DateValue | null): void {
     setValue(field, value, SET_OPTIONS);
     void trigger('dueAt');
   }

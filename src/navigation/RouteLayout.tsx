@@ -1,28 +1,14 @@
-import { BlurTargetView } from 'expo-blur';
-import { use } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BlurTargetContext } from '../components/ui/Backdrop';
 import { DialogHost } from '../components/ui/DialogHost';
 import { Toast } from '../components/ui/Toast';
 import { SPACING } from '../constants/theme';
 
 interface LayoutProps {
   children: ReactNode;
-}
-
-/** The tabs draw their own toast, beside the add button. */
-export function TabsLayout({ children }: LayoutProps): ReactElement {
-  return (
-    <DialogHost>
-      <BlurTargetView ref={use(BlurTargetContext)} style={styles.fill}>
-        {children}
-      </BlurTargetView>
-    </DialogHost>
-  );
 }
 
 /** A page that covers the tabs. */
@@ -55,6 +41,5 @@ export function OverlayLayout({ children }: LayoutProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   toast: { position: 'absolute', left: SPACING.page, right: SPACING.page },
 });

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PlanSegment } from '../domain/planSections';
-import type { CalendarEvent, DayKey } from '../domain/types';
+import type { CalendarEvent, DateField, DayKey } from '../domain/types';
 
 export type TabParams = {
   Now: undefined;
@@ -20,7 +20,7 @@ export type RootStackParams = {
   ContextPicker: undefined;
   Later: { taskId: string };
   Reschedule: { taskIds: string[] };
-  TaskDate: { taskId: string; field: 'startAt' | 'dueAt' };
+  TaskDate: { taskId: string; field: DateField };
   TaskPlace: { taskId: string };
   Search: undefined;
   EventDetails: { event: CalendarEvent };

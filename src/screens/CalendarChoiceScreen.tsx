@@ -13,7 +13,7 @@ import { useRunChange } from '../hooks/useRunChange';
 import { useSheet } from '../hooks/useSheet';
 import { useTheme } from '../hooks/useTheme';
 import type { RootScreenProps } from '../navigation/routes';
-import { changeSettings } from '../store/thunks/settingsThunks';
+import { toggleCalendar } from '../store/thunks/settingsThunks';
 
 export function CalendarChoiceScreen({
   navigation,
@@ -23,13 +23,6 @@ export function CalendarChoiceScreen({
   const runChange = useRunChange();
   const query = useDeviceCalendars();
   const calendarIds = useAppSelector((state) => state.settings.calendarIds);
-
-  function toggleCalendar(calendarId: string): void {
-    const nextIds = calendarIds.includes(calendarId)
-      ? calendarIds.filter((id) => id !== calendarId)
-      : [...calendarIds, calendarId];
-    void runChange(changeSettings({ calendarIds: nextIds }));
-  }
 
   return (
     <Sheet
@@ -57,7 +50,7 @@ export function CalendarChoiceScreen({
               leading={<CalendarSwatch color={color} />}
               title={title}
               isChecked={calendarIds.includes(id)}
-              onPress={() => toggleCalendar(id)}
+              onPress={() => runChange(toggleCalendar(id))}
             />
           ))}
         </CardGroup>

@@ -1,10 +1,10 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { PickDateRow } from '../components/dates/PickDateRow';
 import { TaskDateSheet } from '../components/dates/TaskDateSheet';
 import { Banner } from '../components/ui/Banner';
 import { CardGroup } from '../components/ui/CardGroup';
@@ -57,12 +57,7 @@ export function LaterScreen({ navigation, route }: RootScreenProps<'Later'>): Re
             onPress={() => selectStart(startAt)}
           />
         ))}
-        <ListRow
-          icon={CalendarDays}
-          tone="neutral"
-          title="Pick a date"
-          onPress={() => setIsPickingDate(true)}
-        />
+        <PickDateRow onPress={() => setIsPickingDate(true)} />
       </CardGroup>
       {task.dueAt !== null && (
         <Banner

@@ -35,11 +35,7 @@ export function NowScreen(): ReactElement {
         return <TaskRow task={item.task} view="reasons" />;
       case 'header':
         return (
-          <SectionHeader
-            title={item.title}
-            count={item.taskCount}
-            countTone={item.title === 'Available' ? 'accent' : 'neutral'}
-          />
+          <SectionHeader title={item.title} count={item.taskCount} countTone={item.countTone} />
         );
       case 'waitingHeader':
         return (

@@ -14,6 +14,7 @@ import { Screen } from '../components/ui/Screen';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { SPACING } from '../constants/theme';
 import { usePlaceForm } from '../hooks/usePlaceForm';
+import { useScrollEdge } from '../hooks/useScrollEdge';
 import type { RootScreenProps } from '../navigation/routes';
 
 const KIND_SEGMENTS = [
@@ -28,6 +29,7 @@ export function PlaceEditorScreen({
   navigation,
   route,
 }: RootScreenProps<'PlaceEditor'>): ReactElement {
+  const scrollEdgeProps = useScrollEdge();
   const { placeId, pinsCurrentLocation = false } = route.params;
   const insets = useSafeAreaInsets();
   const form = usePlaceForm(placeId);
@@ -41,6 +43,7 @@ export function PlaceEditorScreen({
       />
       {form.saveError && <Banner tone="danger" message={form.saveError} style={styles.saveError} />}
       <KeyboardAwareScrollView
+        {...scrollEdgeProps}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.page }]}

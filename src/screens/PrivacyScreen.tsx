@@ -14,6 +14,7 @@ import { ListRow } from '../components/ui/ListRow';
 import { PageHeader } from '../components/ui/PageHeader';
 import { Screen } from '../components/ui/Screen';
 import { SPACING } from '../constants/theme';
+import { useScrollEdge } from '../hooks/useScrollEdge';
 import type { RootScreenProps } from '../navigation/routes';
 
 const TOPICS = [
@@ -50,6 +51,7 @@ const TOPICS = [
 ] as const;
 
 export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>): ReactElement {
+  const scrollEdgeProps = useScrollEdge();
   const insets = useSafeAreaInsets();
   return (
     <Screen>
@@ -65,6 +67,7 @@ export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>): React
         }
       />
       <ScrollView
+        {...scrollEdgeProps}
         tabIndex={0}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.page }]}
       >

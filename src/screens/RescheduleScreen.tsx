@@ -1,8 +1,8 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { DateSheet } from '../components/dates/DateSheet';
 import { DAY_SHORTCUT_STYLES } from '../components/dates/dayShortcutStyles';
+import { PickDateRow } from '../components/dates/PickDateRow';
 import { CardGroup } from '../components/ui/CardGroup';
 import { ListRow } from '../components/ui/ListRow';
 import { Sheet } from '../components/ui/Sheet';
@@ -74,12 +74,7 @@ export function RescheduleScreen({
             />
           );
         })}
-        <ListRow
-          icon={CalendarDays}
-          tone="neutral"
-          title="Pick a date"
-          onPress={() => setIsPickingDate(true)}
-        />
+        <PickDateRow onPress={() => setIsPickingDate(true)} />
       </CardGroup>
     </Sheet>
   );

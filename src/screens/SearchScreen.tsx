@@ -1,7 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { SearchBar } from '../components/plan/SearchBar';
 import { toTaskItem } from '../components/tasks/taskListItems';
 import { TaskRow } from '../components/tasks/TaskRow';
@@ -10,7 +11,6 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { SectionHeader } from '../components/ui/SectionHeader';
 import { truncateText } from '../domain/text';
-import type { Task } from '../domain/types';
 import { useAppSelector } from '../hooks/useAppStore';
 import type { RootScreenProps } from '../navigation/routes';
 import { selectSearchResults } from '../store/selectors/planSelectors';
@@ -19,7 +19,7 @@ const MAX_ECHOED_QUERY_LENGTH = 40;
 const HEADER_ITEM = { type: 'header', key: 'header' } as const;
 
 function SearchResults({ query }: { query: string }): ReactElement {
-  const tasks = useAppSelector((state): Task[] => selectSearchResults(state, query));
+  const tasks = useAppSelector((state) => selectSearchResults(state, query));
 
   function renderHeader(): ReactElement {
     if (tasks.length > 0)
@@ -58,6 +58,8 @@ function SearchResults({ query }: { query: string }): ReactElement {
 export function SearchScreen({ navigation }: RootScreenProps<'Search'>): ReactElement {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
+  // On Android the field would keep the keyboard while a sheet covers it.
+  useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
   return (
     <Screen>
       <SearchBar query={query} onChangeQuery={setQuery} onCancel={() => navigation.goBack()} />

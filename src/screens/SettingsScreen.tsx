@@ -17,6 +17,7 @@ import { LIST_END_PADDING, SPACING } from '../constants/theme';
 import type { ThemePreference } from '../domain/types';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useRunChange } from '../hooks/useRunChange';
+import { useScrollEdge } from '../hooks/useScrollEdge';
 import { useServices } from '../hooks/useServices';
 import { changeSettings } from '../store/thunks/settingsThunks';
 
@@ -27,6 +28,7 @@ const THEME_SEGMENTS: Segment<ThemePreference>[] = [
 ];
 
 export function SettingsScreen(): ReactElement {
+  const scrollEdgeProps = useScrollEdge();
   const navigation = useNavigation();
   const { appVersion } = useServices().appHost;
   const runChange = useRunChange();
@@ -37,7 +39,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <TabScreen>
       <ScreenHeader title="Settings" subtitle="Your tasks stay on this phone" />
-      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+      <ScrollView {...scrollEdgeProps} ref={scrollRef} contentContainerStyle={styles.content}>
         <GroupLabel>Features</GroupLabel>
         <FeatureGroup />
         <GroupLabel>Appearance</GroupLabel>

@@ -24,10 +24,10 @@ export function TaskPlaceScreen({
 
   const selectPlace = async (place: Place) => {
     const change = changeTasks([task.id], () => ({ placeId: place.id }));
-    const isSettled =
+    const canClose =
       place.id === task.placeId ||
       (await runUndoableChange(change, `Moved to ${place.name}: ${task.title}`));
-    if (isSettled) sheet.close();
+    if (canClose) sheet.close();
   };
 
   return (

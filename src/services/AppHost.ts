@@ -12,6 +12,8 @@ export interface AppHost {
   onBackPress(listener: () => void): Unsubscribe;
   /** Makes the keyboard, native pickers and `useColorScheme` follow `preference`. */
   applyTheme(preference: ThemePreference): void;
+  /** Has the screen reader speak `message` after what it is already saying. */
+  announceMessage(message: string): void;
   hideSplashScreen(): void;
   /** Restarts the JavaScript runtime. */
   reloadApp(): Promise<void>;

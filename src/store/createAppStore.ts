@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import type { PersistConfig, Persistor } from 'redux-persist';
+import { createSerialQueue } from '../services/createSerialQueue';
 import type { Services } from '../services/Services';
 import { PERSISTED_KEYS, pickPersistedState } from './persistedState';
 import { createStorageEngine } from './persistence/createStorageEngine';
@@ -23,12 +24,8 @@ export async function createAppStore(services: Services): Promise<AppStore> {
     stateReconciler: (storedState, _originalState, state) => ({ ...state, ...storedState }),
   };
 
-  let changeQueue = Promise.resolve();
-  const commitChange: CommitChange = (createActions) => {
-    const change = changeQueue.then(() => applyChange(createActions));
-    changeQueue = change.catch(() => undefined);
-    return change;
-  };
+  const enqueue = createSerialQueue();
+  const commitChange: CommitChange = (createActions) => enqueue(() => applyChange(createActions));
 
   const store = configureStore({
     reducer: persistReducer(persistConfig, rootReducer),

@@ -1,6 +1,7 @@
 import type { Settings } from '../domain/types';
 import type { PermissionName } from '../services/PermissionGateway';
-import type { DeviceState, Feature, FeatureBlocker } from './slices/deviceSlice';
+import type { Permissions } from '../services/readPermissions';
+import type { Feature, FeatureBlocker } from './slices/deviceSlice';
 
 export const FEATURES: readonly Feature[] = ['location', 'alerts', 'calendar', 'reminders'];
 
@@ -22,7 +23,7 @@ export const FEATURE_PERMISSIONS: Record<Feature, readonly PermissionName[]> = {
 /** The first requirement of `feature` that `permissions` does not meet, or null. */
 export function findFeatureBlocker(
   feature: Feature,
-  permissions: DeviceState['permissions'],
+  permissions: Permissions,
 ): FeatureBlocker | null {
   for (const name of FEATURE_PERMISSIONS[feature]) {
     const permission = permissions[name];
@@ -35,10 +36,7 @@ export function findFeatureBlocker(
 }
 
 /** Whether `permissions` now meets the requirement that `blocker` names. */
-export function isBlockerResolved(
-  blocker: FeatureBlocker,
-  permissions: DeviceState['permissions'],
-): boolean {
+export function isBlockerResolved(blocker: FeatureBlocker, permissions: Permissions): boolean {
   if (blocker === 'regionRegistration') return false;
   if (blocker === 'approximateLocation') {
     return permissions.location?.status === 'granted' && !permissions.location.isApproximate;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../renderApp';
-import { enterText, getTaskTitles, openTab, press, swipeTask } from '../userActions';
+import { enterText, getTab, getTaskTitles, openTab, press, swipeTask } from '../userActions';
 
 const HOME = { name: 'Home', latitude: 52.5386, longitude: 13.4244 };
 const WORK = { name: 'Work', latitude: 52.5076, longitude: 13.3904 };
@@ -32,7 +32,7 @@ test('2. a task with no dates and the place Anywhere is in Inbox and not on Now'
   expect(getTaskTitles()).toEqual([]);
 
   await openTab('Plan');
-  expect(screen.getByRole('tab', { name: 'Inbox' })).toBeSelected();
+  expect(getTab('Inbox')).toBeSelected();
   expect(getTaskTitles()).toEqual(['Read chapter']);
 });
 

@@ -30,7 +30,7 @@ describe('Save a backup', () => {
     expect(otherFiles).toEqual([]);
     expect(file.fileName).toBe('hereabouts-backup-2027-03-11.json');
     expect(JSON.parse(file.text).tasks).toMatchObject([{ title: 'Pay the rent' }]);
-    expect(screen.getByText(/^Made a backup of 1 task and 4 places/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Backup ready with 1 task and 4 places/)).toBeOnTheScreen();
   });
 
   test('says when the last one was made, also after a restart', async () => {
@@ -41,7 +41,7 @@ describe('Save a backup', () => {
     await controls.restartApp();
     await openTab('Settings');
 
-    expect(screen.getByText('Last made today 10:40')).toBeOnTheScreen();
+    expect(screen.getByText('Last shared today 10:40')).toBeOnTheScreen();
   });
 
   test('reports a failed share and records no backup', async () => {
@@ -60,7 +60,7 @@ describe('Save a backup', () => {
 
     await press(/^Save a backup/);
 
-    expect(screen.getByText(/^Made a backup/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Backup ready/)).toBeOnTheScreen();
   });
 });
 

@@ -41,7 +41,7 @@ describe('connecting', () => {
 
     await press('Connect calendar');
 
-    expect(screen.getByText('Calendar access is turned off.')).toBeOnTheScreen();
+    expect(screen.getByText('Calendar access is off.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Connect calendar' })).toBeOnTheScreen();
   });
 

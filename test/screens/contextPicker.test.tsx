@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../renderApp';
-import { getTaskTitles, press } from '../userActions';
+import { getContextChip, getTaskTitles, press } from '../userActions';
 
 const HOME_PIN = { latitude: 52.5386, longitude: 13.4244 };
 const AUTOMATIC_AT_HOME = {
@@ -9,10 +9,6 @@ const AUTOMATIC_AT_HOME = {
   device: { location: HOME_PIN },
 };
 const MINUTES_UNTIL_MIDNIGHT = 13 * 60 + 20;
-
-function getContextChip() {
-  return screen.getByRole('button', { name: / · (auto|manual)$/ });
-}
 
 function openPicker() {
   return press(/ · (auto|manual)$/);
@@ -81,12 +77,19 @@ describe('with Location on', () => {
 });
 
 describe('with Location off', () => {
-  test('there is no Automatic row without permission, and the expiry is indefinite', async () => {
+  test('there is no Automatic row without permission', async () => {
     await renderApp({});
 
     await openPicker();
 
     expect(screen.queryByText('Automatic')).toBeNull();
+  });
+
+  test('the expiry starts as indefinite', async () => {
+    await renderApp({});
+
+    await openPicker();
+
     expect(screen.getByRole('radio', { name: 'Indefinite' })).toBeChecked();
   });
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { FakeLocationSource } from '../../dev/fakes/FakeLocationSource';
 import { advanceTime, renderApp } from '../renderApp';
-import { getTaskTitles } from '../userActions';
+import { getContextChip, getTaskTitles } from '../userActions';
 
 const HOME_PIN = { latitude: 52.5386, longitude: 13.4244 };
 const WORK_PIN = { latitude: 52.5076, longitude: 13.3904 };
@@ -23,10 +23,6 @@ function renderAtHome(device = {}, contextState = {}) {
     settings: { locationEnabled: true },
     device: { location: HOME_PIN, ...device },
   });
-}
-
-function getContextChip() {
-  return screen.getByRole('button', { name: / · (auto|manual)$/ });
 }
 
 describe('a fix', () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../renderApp';
-import { press } from '../userActions';
+import { getContextChip, press } from '../userActions';
 
 const HOME_PIN = { latitude: 52.5386, longitude: 13.4244 };
 const WORK_PIN = { latitude: 52.5076, longitude: 13.3904 };
@@ -16,10 +16,6 @@ function renderAtHome(device = {}) {
     contextState: { mode: 'auto', lastAutoPlaceId: 'home' },
     device: { location: HOME_PIN, ...device },
   });
-}
-
-function getContextChip() {
-  return screen.getByRole('button', { name: / · (auto|manual)$/ });
 }
 
 function delayPermissionReads({ permissionGateway }) {
@@ -78,4 +74,13 @@ test('Now names approximate location as the cause', async () => {
   await renderAtHome({ isLocationApproximate: true, location: { ...HOME_PIN, accuracyM: 3000 } });
 
   expect(screen.getByText('Detecting your place needs precise location.')).toBeOnTheScreen();
+});
+
+test('the notice of a failure goes once a fix arrives', async () => {
+  const { controls } = await renderAtHome(LOCATION_FAILURE);
+  await controls.setServiceFault('location', null);
+
+  await controls.setLocation(WORK_PIN);
+
+  expect(screen.queryByText(/^Couldn't find you/)).toBeNull();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../renderApp';
-import { getTaskTitles, openTab, press } from '../userActions';
+import { getTab, getTaskTitles, openTab, press } from '../userActions';
 
 const EMPTY_TITLE = 'Nothing fits here right now';
 
@@ -71,7 +71,7 @@ describe('the list', () => {
 
     await press('2 tasks need planning');
 
-    expect(screen.getByRole('tab', { name: /^Inbox/ })).toBeSelected();
+    expect(getTab('Inbox')).toBeSelected();
     expect(getTaskTitles().sort()).toEqual(['Learn Italian', 'Sort photos']);
   });
 });

@@ -180,11 +180,11 @@ describe('a failed write', () => {
   test.each([
     ['the checkbox', () => press('Complete Cook', 'checkbox')],
     ['a swipe', () => swipeTask('cook', 'right')],
-  ])('after %s leaves the task open', async (_name, completeTask) => {
+  ])('after %s leaves the task open', async (_name, runCompletion) => {
     const { controls } = await renderApp({ tasks: [COOK] });
     await controls.setStorageFault('write');
 
-    await completeTask();
+    await runCompletion();
 
     expect(screen.getByText(SAVE_ERROR)).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Complete Cook' })).not.toBeChecked();

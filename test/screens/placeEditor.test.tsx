@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { advanceTime, renderApp } from '../renderApp';
 import { enterText, openTab, press } from '../userActions';
 
@@ -139,8 +138,7 @@ describe('the map', () => {
   test('is not loaded at first, and the offer says who serves it', async () => {
     await openNewPlace();
 
-    const provider = Platform.select({ ios: 'Apple', android: 'Google' });
-    expect(screen.getByText(new RegExp(`^${provider} serves the map`))).toBeOnTheScreen();
+    expect(screen.getByText(/^Apple or Google serves the map/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Map' })).toBeNull();
   });
 
@@ -183,7 +181,7 @@ describe('"Use current location"', () => {
   });
 
   test.each([
-    [/access is turned off/, { permissionResponses: { location: 'denied' } }],
+    [/access is off/, { permissionResponses: { location: 'denied' } }],
     [/location services are on/, { serviceFaults: { location: 'error' } }],
     [/took too long/, { serviceFaults: { location: 'timeout' } }],
     [/too imprecise/, { location: { latitude: 1, longitude: 2, accuracyM: 501 } }],
@@ -216,4 +214,18 @@ test("Now's offer pins a place at the current location, where it is then detecte
   await press('Save');
 
   expect(screen.getByRole('button', { name: 'Work · auto' })).toBeOnTheScreen();
+});
+
+test('a slow fix does not replace coordinates that were typed meanwhile', async () => {
+  const { getServices } = await openNewPlace();
+  const slowFix = { latitude: 1, longitude: 2, accuracyM: 10 };
+  jest
+    .spyOn(getServices().locationSource, 'getCurrentFix')
+    .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 3000, slowFix)));
+  await press('Use current location');
+
+  await enterText('Latitude', '48.1, 11.5');
+  await advanceTime(3000);
+
+  expect(getCoordinateTexts()).toEqual(['48.1', '11.5']);
 });

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { advanceTime, renderApp } from '../renderApp';
-import { enterText, getTaskTitles, openTab, press } from '../userActions';
+import { enterText, getTab, getTaskTitles, openTab, press } from '../userActions';
 
 const TASKS = [
   { title: 'Unsorted' },
@@ -54,7 +54,7 @@ test('Upcoming has a heading for each day that holds a task', async () => {
 test('the Overdue segment shows its count from the other segments', async () => {
   await openSegment('Inbox', TASKS);
 
-  expect(screen.getByRole('tab', { name: 'Overdue, 2' })).toBeOnTheScreen();
+  expect(getTab('Overdue, 2')).toBeOnTheScreen();
 });
 
 test('a task added from Today is due today', async () => {

@@ -88,7 +88,7 @@ test('a refused permission imports nothing and shows a banner', async () => {
 
   await importReminders();
 
-  expect(screen.getByText('Reminders access is turned off.')).toBeOnTheScreen();
+  expect(screen.getByText('Reminders access is off.')).toBeOnTheScreen();
   expect(await readTasks()).toEqual([]);
 });
 

@@ -48,13 +48,19 @@ test('Settings shows the version', async () => {
   expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
 });
 
-test('the privacy page says that nothing is collected, and leads back', async () => {
+test('the privacy page says that nothing is collected', async () => {
   await openSettings();
 
   await press(/^Privacy/);
   expect(screen.getByText(/collects nothing about you/)).toBeOnTheScreen();
+});
+
+test('the privacy page leads back to Settings', async () => {
+  await openSettings();
+  await press(/^Privacy/);
 
   await press('Back');
+
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
 });
 

@@ -51,11 +51,11 @@ test('declining the explanation of alerts requests nothing', async () => {
 });
 
 describe.each([
-  ['Location', 'location', 'Location access is turned off.'],
+  ['Location', 'location', 'Location access is off.'],
   ['Arrival alerts', 'notifications', 'Notifications are turned off.'],
   ['Arrival alerts', 'backgroundLocation', 'Alerts need location access set to “Always”.'],
-  ['Calendar overlay', 'calendar', 'Calendar access is turned off.'],
-  ['Reminder import', 'reminders', 'Reminders access is turned off.'],
+  ['Calendar overlay', 'calendar', 'Calendar access is off.'],
+  ['Reminder import', 'reminders', 'Reminders access is off.'],
 ])('%s without %s', (title, permission, expectedBanner) => {
   test('stays off after a denial, and its banner links to system settings', async () => {
     const { device } = await openSettings({ permissionResponses: { [permission]: 'denied' } });
@@ -104,7 +104,7 @@ test("Location's banner goes when the flow for alerts obtains the permission", a
   await switchOn('Arrival alerts');
 
   expect(getSwitch('Location')).toBeChecked();
-  expect(screen.queryByText('Location access is turned off.')).toBeNull();
+  expect(screen.queryByText('Location access is off.')).toBeNull();
 });
 
 test('refused notifications lead to no location prompt', async () => {
@@ -144,7 +144,7 @@ test.each(['notifications', 'location', 'backgroundLocation'])(
   },
 );
 
-test('switching Location off after a failed fix keeps the current place for good', async () => {
+test('switching Location off after a failed fix keeps the current place indefinitely', async () => {
   const { controls } = await openSettings({ settings: ALL_ON });
   await controls.setServiceFault('location', 'error');
   await controls.resumeApp();

@@ -151,7 +151,7 @@ describe('the date sheet', () => {
 });
 
 describe('a scheduled block', () => {
-  test('is stored with its start and duration, and sets no start on a task with a place', async () => {
+  test('is stored with its start and duration', async () => {
     const app = await openTask();
 
     await press('Schedule');
@@ -162,8 +162,15 @@ describe('a scheduled block', () => {
     expect(await saveAndReadTask(app)).toMatchObject({
       scheduledStart: '2027-03-11T16:00:00.000Z',
       scheduledMinutes: 30,
-      startAt: null,
     });
+  });
+
+  test('sets no start on a task with a place', async () => {
+    const app = await openTask();
+
+    await scheduleBlock('Tomorrow');
+
+    expect(await saveAndReadTask(app)).toMatchObject({ startAt: null });
   });
 
   test('on an Inbox task visibly fills the start with its day', async () => {

@@ -17,5 +17,5 @@ export function getFixtureData() {
 }
 
 export function createPickedFile(text) {
-  return { name: 'backup.json', sizeBytes: Buffer.byteLength(text), readText: async () => text };
+  return { sizeBytes: Buffer.byteLength(text), readText: async () => text };
 }

@@ -1,7 +1,7 @@
 import { MAX_BACKUP_BYTES, serializeBackup } from '../../src/domain/backup/backupFormat';
 import { MAX_NOTES_LENGTH } from '../../src/domain/limits';
 import { createTask } from '../../src/domain/tasks';
-import { formatSaveError } from '../../src/hooks/useRunChange';
+import { formatSaveError } from '../../src/store/formatSaveError';
 import { MAX_ROW_BYTES } from '../../src/store/persistence/storageFormat';
 import { SHARD_COUNT, splitIntoShards } from '../../src/store/taskShards';
 import { restoreBackup } from '../../src/store/thunks/backupThunks';
@@ -47,7 +47,7 @@ describe('with a full row', () => {
 
     const message = await phone.dispatch(saveExcessTask).catch(formatSaveError);
 
-    expect(message).toBe('Storage is full. Clear done tasks in Plan to make room.');
+    expect(message).toBe('Storage is full. Clear done tasks or delete others to make room.');
   });
 
   test('a refused save leaves the stored tasks readable', async () => {

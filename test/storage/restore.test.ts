@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { FakeFileGateway } from '../../dev/fakes/FakeFileGateway';
 import { MAX_BACKUP_BYTES } from '../../src/domain/backup/backupFormat';
 import { parseBackup } from '../../src/domain/backup/parseBackup';
 import { pickBackup } from '../../src/store/backup/pickBackup';
@@ -127,10 +128,21 @@ describe('alerts', () => {
 });
 
 describe('picking a file', () => {
+  const createFileGateway = (pickedFile) => Object.assign(new FakeFileGateway(), { pickedFile });
+
+  test("the picker's copy of a refused file is removed", async () => {
+    const fileGateway = createFileGateway({ sizeBytes: 2, readText: async () => '{}' });
+    const clearTemporaryFiles = jest.spyOn(fileGateway, 'clearTemporaryFiles');
+
+    await pickBackup(fileGateway).catch(() => undefined);
+
+    expect(clearTemporaryFiles).toHaveBeenCalled();
+  });
+
   test('a file over 100 MB is refused before it is read', async () => {
     const file = { sizeBytes: MAX_BACKUP_BYTES + 1, readText: jest.fn() };
 
-    await expect(pickBackup({ pickFile: async () => file })).rejects.toThrow('over 100 MB');
+    await expect(pickBackup(createFileGateway(file))).rejects.toThrow('over 100 MB');
 
     expect(file.readText).not.toHaveBeenCalled();
   });
@@ -138,8 +150,6 @@ describe('picking a file', () => {
   test('a failed read is reported as such', async () => {
     const file = { sizeBytes: 1, readText: () => Promise.reject(new Error('EIO')) };
 
-    await expect(pickBackup({ pickFile: async () => file })).rejects.toThrow(
-      "Couldn't read this file",
-    );
+    await expect(pickBackup(createFileGateway(file))).rejects.toThrow("Couldn't read this file");
   });
 });

@@ -1,9 +1,9 @@
 import type { PinnedPlace } from '../../domain/types';
 import type { AlertGateway } from '../../services/AlertGateway';
 import type { Clock } from '../../services/Clock';
+import { createSerialQueue } from '../../services/createSerialQueue';
 import type { KeyValueStore } from '../../services/KeyValueStore';
 import { getCachedFix } from '../expoLocationSource';
-import { createSerialQueue } from './createSerialQueue';
 import {
   defineGeofencingTask,
   startGeofencing,

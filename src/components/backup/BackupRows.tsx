@@ -19,7 +19,8 @@ export function SaveBackupRow(): ReactElement {
 
   async function runSave(): Promise<string> {
     const { data } = await dispatch(saveBackup());
-    return `Made a backup of ${formatContents(data)}. Keep a copy off this phone.`;
+    // The share sheet does not report whether the user cancelled it.
+    return `Backup ready with ${formatContents(data)}. It's kept only if you saved or sent it.`;
   }
 
   return (

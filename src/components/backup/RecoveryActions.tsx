@@ -3,7 +3,7 @@ import { useStorageRecovery } from '../../hooks/useStorageRecovery';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
-/** The buttons of the unreadable-data screen, from the safest to the most destructive. */
+/** The buttons of the error screens, from the safest to the most destructive. */
 export function RecoveryActions({ onRetry }: { onRetry: () => void }): ReactElement {
   const { runningAction, errorMessage, startAction } = useStorageRecovery();
   return (

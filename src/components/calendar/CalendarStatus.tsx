@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { CalendarQuery } from '../../hooks/useCalendarQuery';
 import { useFeature } from '../../hooks/useFeature';
-import { BLOCKER_MESSAGES } from '../settings/FeatureBanner';
+import { BLOCKER_MESSAGES } from '../settings/blockerMessages';
 import { Banner } from '../ui/Banner';
 
 /** Says why events are missing, and what to do about it. */
 export function CalendarStatus({ query }: { query: CalendarQuery<unknown> }): ReactElement | null {
-  const { enable } = useFeature('calendar');
+  const { requestFeature } = useFeature('calendar');
   const isDenied = useAppSelector(
     (state) => state.device.permissions.calendar?.status === 'denied',
   );
-  const connectAction = { label: 'Connect calendar', onPress: enable };
+  const connectAction = { label: 'Connect calendar', onPress: requestFeature };
 
   if (query.status === 'failed') {
     return (

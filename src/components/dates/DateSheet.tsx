@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { createDateValue, getDayKey, getTimeOfDay } from '../../domain/dates';
 import { getMonthStart } from '../../domain/months';
 import { getDayShortcuts } from '../../domain/postponing';
 import type { DateValue, DayKey } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { useSheet } from '../../hooks/useSheet';
 import { selectToday } from '../../store/selectors/deviceSelectors';
 import { Button } from '../ui/Button';
@@ -52,6 +52,7 @@ export function DateSheet({
   children,
 }: DateSheetProps): ReactElement {
   const sheet = useSheet(onClosed);
+  const isCompact = useIsCompactScreen();
   const today = useAppSelector(selectToday);
   const [day, setDay] = useState(getDayKey(initialValue ?? defaultDay ?? today));
   const [time, setTime] = useState(getTimeOfDay(initialValue ?? today));
@@ -96,9 +97,9 @@ export function DateSheet({
           <Chip
             key={shortcut.id}
             label={DAY_SHORTCUT_STYLES[shortcut.id].label}
-            icon={DAY_SHORTCUT_STYLES[shortcut.id].icon}
+            icon={isCompact ? undefined : DAY_SHORTCUT_STYLES[shortcut.id].icon}
             onPress={() => selectShortcut(shortcut.day)}
-            style={styles.shortcut}
+            isStretched
           />
         ))}
       </ChipRow>
@@ -110,13 +111,14 @@ export function DateSheet({
         isDaySelectable={isDaySelectable}
       />
       {timeInput !== 'none' && (
-        <TimeInput time={time} allowsAllDay={timeInput === 'optional'} onChange={setTime} />
+        <TimeInput
+          day={day}
+          time={time}
+          allowsAllDay={timeInput === 'optional'}
+          onChange={setTime}
+        />
       )}
       {children}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  shortcut: { flexGrow: 1 },
-});

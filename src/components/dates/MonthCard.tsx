@@ -18,7 +18,7 @@ import type { DayMarks } from './DayCell';
 interface MonthCardProps {
   /** The first day of the month to show. */
   month: DayKey;
-  selectedDay: DayKey | null;
+  selectedDay: DayKey;
   onChangeMonth: (month: DayKey) => void;
   onSelectDay: (day: DayKey) => void;
   isDaySelectable?: (day: DayKey) => boolean;

@@ -7,14 +7,14 @@ import {
   toDayKey,
 } from '../../domain/dates';
 import { DUE_BEFORE_START_MESSAGE } from '../../domain/taskSchema';
-import type { DateValue, Task } from '../../domain/types';
+import type { DateField, DateValue, Task } from '../../domain/types';
 import { useSetTaskDate } from '../../hooks/useSetTaskDate';
 import { DATE_FIELD_TITLES } from './dateFieldTitles';
 import { DateSheet } from './DateSheet';
 
 interface TaskDateSheetProps {
   task: Task;
-  field: 'startAt' | 'dueAt';
+  field: DateField;
   /** Only values that begin after this time are accepted. */
   afterMs?: number;
   onClosed: () => void;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { formatTime } from '../../domain/dateLabels';
 import { createDateValue } from '../../domain/dates';
 import type { TimeOfDay } from '../../domain/dates';
+import type { DayKey } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { selectLabelContext } from '../../store/selectors/deviceSelectors';
@@ -15,25 +15,20 @@ import { RevealedInput } from '../ui/RevealedInput';
 const PRESET_TIMES: TimeOfDay[] = [9, 12, 17].map((hours) => ({ hours, minutes: 0 }));
 const DEFAULT_PICKER_TIME: TimeOfDay = { hours: 10, minutes: 0 };
 
-// No zone changes its offset on this date, so every time of day exists on it.
-const REFERENCE_DAY = '2001-01-15';
-
-function toDate(time: TimeOfDay): Date {
-  return new Date(createDateValue(REFERENCE_DAY, time));
-}
-
 interface TimeInputProps {
+  day: DayKey;
   /** Null is all day. */
   time: TimeOfDay | null;
   allowsAllDay: boolean;
   onChange: (time: TimeOfDay | null) => void;
 }
 
-export function TimeInput({ time, allowsAllDay, onChange }: TimeInputProps): ReactElement {
+export function TimeInput({ day, time, allowsAllDay, onChange }: TimeInputProps): ReactElement {
   const { TimePicker } = useServices().views;
   const { uses24HourClock } = useAppSelector(selectLabelContext);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
+  const toDate = (value: TimeOfDay) => new Date(createDateValue(day, value));
   const formatLabel = (value: TimeOfDay) => formatTime(toDate(value).getTime(), uses24HourClock);
   const selectedLabel = time && formatLabel(time);
   const isPreset = PRESET_TIMES.map(formatLabel).includes(selectedLabel ?? '');
@@ -54,7 +49,7 @@ export function TimeInput({ time, allowsAllDay, onChange }: TimeInputProps): Rea
             label="All day"
             isActive={time === null}
             onPress={() => selectPreset(null)}
-            style={styles.chip}
+            isStretched
           />
         )}
         {PRESET_TIMES.map((preset) => (
@@ -64,7 +59,7 @@ export function TimeInput({ time, allowsAllDay, onChange }: TimeInputProps): Rea
             label={formatLabel(preset)}
             isActive={formatLabel(preset) === selectedLabel}
             onPress={() => selectPreset(preset)}
-            style={styles.chip}
+            isStretched
           />
         ))}
         <Chip
@@ -73,7 +68,7 @@ export function TimeInput({ time, allowsAllDay, onChange }: TimeInputProps): Rea
           accessibilityLabel={customLabel ? `Other time, ${customLabel}` : 'Other time'}
           isActive={customLabel !== null}
           onPress={() => setIsPickerOpen(true)}
-          style={styles.chip}
+          isStretched
         />
       </ChipRow>
       {isPickerOpen && (
@@ -89,7 +84,3 @@ export function TimeInput({ time, allowsAllDay, onChange }: TimeInputProps): Rea
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chip: { flexGrow: 1 },
-});

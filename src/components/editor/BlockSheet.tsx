@@ -2,7 +2,6 @@ import { addHours } from 'date-fns/addHours';
 import { startOfHour } from 'date-fns/startOfHour';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { formatDuration } from '../../domain/dateLabels';
 import { moveToDay, toDayKey, toInstant } from '../../domain/dates';
 import { validateBlockMinutes } from '../../domain/taskSchema';
@@ -72,7 +71,7 @@ export function BlockSheet({
             label={formatDuration(presetMinutes)}
             isActive={!isCustom && presetMinutes === minutes}
             onPress={() => selectPreset(presetMinutes)}
-            style={styles.chip}
+            isStretched
           />
         ))}
         <Chip
@@ -81,7 +80,7 @@ export function BlockSheet({
           accessibilityLabel="Other duration"
           isActive={isCustom}
           onPress={() => setIsCustom(true)}
-          style={styles.chip}
+          isStretched
         />
       </ChipRow>
       {isCustom && (
@@ -99,7 +98,3 @@ export function BlockSheet({
     </DateSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  chip: { flexGrow: 1 },
-});

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { formatDateValue } from '../../domain/dateLabels';
 import { formatBlock } from '../../domain/taskLabels';
 import { capitalize } from '../../domain/text';
+import type { DateField } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { TaskForm } from '../../hooks/useTaskForm';
 import { selectLabelContext } from '../../store/selectors/deviceSelectors';
@@ -12,7 +13,7 @@ import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { FieldError } from '../ui/FieldError';
 
-export type DateInput = 'startAt' | 'dueAt' | 'block';
+export type DateInput = DateField | 'block';
 
 interface TaskDateChipsProps {
   form: TaskForm;
@@ -43,15 +44,17 @@ export function TaskDateChips({ form, onOpenInput }: TaskDateChipsProps): ReactE
     <>
       <ChipRow>
         <Chip
+          isStretched
           icon={Clock}
           {...getChipProps('startAt', 'Start', startAt && formatDateValue(startAt, labelContext))}
         />
         <Chip
+          isStretched
           icon={Flag}
           tone={dueError ? 'danger' : 'accent'}
           {...getChipProps('dueAt', 'Due', dueAt && formatDateValue(dueAt, labelContext))}
         />
-        <Chip icon={CalendarClock} {...getChipProps('block', 'Schedule', blockLabel)} />
+        <Chip isStretched icon={CalendarClock} {...getChipProps('block', 'Schedule', blockLabel)} />
       </ChipRow>
       <FieldError message={dueError} />
     </>

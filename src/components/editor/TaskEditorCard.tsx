@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SHADOWS, SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { TaskForm } from '../../hooks/useTaskForm';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
@@ -32,11 +33,13 @@ export function TaskEditorCard({
 }: TaskEditorCardProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useAnnouncement(form.destination);
   return (
     <View
       role="dialog"
       aria-modal={!isCovered}
       aria-hidden={isCovered}
+      collapsable={false}
       aria-label={form.isNew ? 'New task' : 'Edit task'}
       onAccessibilityEscape={onCancel}
       style={[styles.card, { marginBottom: insets.bottom + CARD_MARGIN }]}
@@ -57,7 +60,6 @@ export function TaskEditorCard({
       {form.saveError && <Banner tone="danger" message={form.saveError} style={styles.saveError} />}
       <View style={styles.footer}>
         <AppText
-          aria-live="polite"
           variant="metadata"
           color="textSecondary"
           style={[styles.destination, !form.isNew && styles.fullWidthDestination]}

@@ -6,7 +6,7 @@ import type { TaskForm } from '../../hooks/useTaskForm';
 import { AppTextInput } from '../ui/AppTextInput';
 import { FieldError } from '../ui/FieldError';
 
-// Neither input has a maxLength, which would cut pasted text without a word.
+// Neither input has a maxLength, which would truncate pasted text silently.
 export function TaskTextInputs({ form }: { form: TaskForm }): ReactElement {
   return (
     <View>

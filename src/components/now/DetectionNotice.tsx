@@ -1,7 +1,7 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useServices } from '../../hooks/useServices';
+import { useSystemSettingsAction } from '../../hooks/useSystemSettingsAction';
 import {
   selectCurrentPlace,
   selectIsFallbackOverride,
@@ -10,13 +10,14 @@ import {
 import { Banner } from '../ui/Banner';
 import { PinOffer } from './PinOffer';
 
-/** Says why automatic mode cannot detect a place, and offers the way out. */
+/** Says why automatic mode cannot detect a place, and offers the remedy. */
 export function DetectionNotice(): ReactElement | null {
-  const { permissionGateway } = useServices();
+  const settingsAction = useSystemSettingsAction();
   const isAutomatic = useAppSelector((state) => selectCurrentPlace(state).mode === 'auto');
   const isFallback = useAppSelector(selectIsFallbackOverride);
   const hasPins = useAppSelector((state) => selectPinnedPlaces(state).length > 0);
   const isApproximate = useAppSelector((state) => state.device.permissions.location?.isApproximate);
+  const isFixMissing = useAppSelector((state) => state.device.isFixMissing);
 
   if (!isAutomatic && !isFallback) return null;
   if (isApproximate) {
@@ -25,11 +26,11 @@ export function DetectionNotice(): ReactElement | null {
         tone="warning"
         icon={LocateOff}
         message="Detecting your place needs precise location."
-        action={{ label: 'Open settings', onPress: () => permissionGateway.openSystemSettings() }}
+        action={settingsAction}
       />
     );
   }
   if (!hasPins) return <PinOffer />;
-  if (!isFallback) return null;
+  if (!isFallback || !isFixMissing) return null;
   return <Banner tone="neutral" icon={LocateOff} message="Couldn't find you. Trying again soon." />;
 }

@@ -5,9 +5,9 @@ import { SPACING } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { RootState } from '../../store/rootReducer';
 import { selectNowSections } from '../../store/selectors/nowSelectors';
-import { FeatureBanner } from '../settings/FeatureBanner';
 import { Banner } from '../ui/Banner';
 import { DetectionNotice } from './DetectionNotice';
+import { LostFeatureNotice } from './LostFeatureNotice';
 import { NextEventLine } from './NextEventLine';
 
 function selectWaitsForNetwork(state: RootState): boolean {
@@ -16,19 +16,16 @@ function selectWaitsForNetwork(state: RootState): boolean {
   );
 }
 
-/** What else shapes this moment: the next event, a lost network, failed alerts, and place detection. */
+/** The notices above the list. */
 export function NowNotices(): ReactElement {
   const waitsForNetwork = useAppSelector(selectWaitsForNetwork);
-  const haveAlertsFailed = useAppSelector(
-    (state) => state.device.featureBlockers.alerts === 'regionRegistration',
-  );
   return (
     <View style={styles.notices}>
       <NextEventLine />
       {waitsForNetwork && (
         <Banner tone="neutral" icon={WifiOff} message="You're offline, so Online tasks wait." />
       )}
-      {haveAlertsFailed && <FeatureBanner feature="alerts" />}
+      <LostFeatureNotice />
       <DetectionNotice />
     </View>
   );

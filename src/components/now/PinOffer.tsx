@@ -33,6 +33,7 @@ export function PinOffer(): ReactElement {
         <ChipRow>
           {places.slice(0, MAX_OFFERED_PLACES).map((place) => (
             <Chip
+              isStretched
               key={place.id}
               label={place.name}
               accessibilityLabel={`Pin ${place.name} here`}
@@ -42,6 +43,7 @@ export function PinOffer(): ReactElement {
             />
           ))}
           <Chip
+            isStretched
             label="New place"
             accessibilityLabel="Pin a new place here"
             icon={Plus}

@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 import { useBackPress } from '../../hooks/useBackPress';
 import { Button } from '../ui/Button';
 import { CardGroup } from '../ui/CardGroup';
+import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
-import { OnboardingIntro } from './OnboardingIntro';
 
 interface LocationStepProps {
   onAllow: () => void;
@@ -19,10 +19,11 @@ export function LocationStep({ onAllow, onDecline, onBack }: LocationStepProps):
   useBackPress(onBack);
   return (
     <>
-      <OnboardingIntro
+      <EmptyState
+        titleVariant="screenTitle"
         icon={LocateFixed}
         tone="teal"
-        title="Let your list follow you"
+        title="A list that moves with you"
         message="With your location, the right tasks show up as you move between places."
       />
       <CardGroup style={styles.facts}>

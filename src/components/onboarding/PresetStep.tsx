@@ -6,8 +6,8 @@ import { createPresetPlaces } from '../../domain/presets';
 import type { PresetId } from '../../domain/types';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
-import { OnboardingIntro } from './OnboardingIntro';
 
 const PRESET_CARDS = [
   { presetId: 'work', title: 'Work', placeStyle: PLACE_STYLES.work },
@@ -18,7 +18,8 @@ const PRESET_CARDS = [
 export function PresetStep({ onSelect }: { onSelect: (presetId: PresetId) => void }): ReactElement {
   return (
     <>
-      <OnboardingIntro
+      <EmptyState
+        titleVariant="screenTitle"
         icon={MapPinCheck}
         tone="accent"
         title="Only what you can do here and now"

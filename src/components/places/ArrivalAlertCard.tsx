@@ -44,7 +44,7 @@ export function ArrivalAlertCard({ form }: { form: PlaceForm }): ReactElement {
     else if (!form.pin) await showDialog(PIN_NOTICE);
     else if (getAlertPlaces(form.otherPlaces).length >= MAX_MONITORED_REGIONS)
       await showDialog(LIMIT_NOTICE);
-    else if (await alerts.enable()) form.setField('arrivalAlert', true);
+    else if (await alerts.requestFeature()) form.setField('arrivalAlert', true);
   }
 
   function renderHint(): ReactElement | null {
@@ -57,7 +57,7 @@ export function ArrivalAlertCard({ form }: { form: PlaceForm }): ReactElement {
           tone="neutral"
           icon={BellOff}
           message="Arrival alerts are off for all places."
-          action={{ label: 'Switch on', onPress: alerts.enable }}
+          action={{ label: 'Switch on', onPress: alerts.requestFeature }}
         />
       );
     }
@@ -67,7 +67,7 @@ export function ArrivalAlertCard({ form }: { form: PlaceForm }): ReactElement {
         tone="neutral"
         icon={LocateOff}
         message="Location is off, so this pin isn't detected."
-        action={{ label: 'Switch on', onPress: location.enable }}
+        action={{ label: 'Switch on', onPress: location.requestFeature }}
       />
     );
   }

@@ -5,8 +5,8 @@ import { SPACING } from '../../constants/theme';
 import { useCurrentLocationPin } from '../../hooks/useCurrentLocationPin';
 import type { PinFailure } from '../../hooks/useCurrentLocationPin';
 import type { PlaceForm } from '../../hooks/usePlaceForm';
-import { useServices } from '../../hooks/useServices';
-import { BLOCKER_MESSAGES } from '../settings/FeatureBanner';
+import { useSystemSettingsAction } from '../../hooks/useSystemSettingsAction';
+import { BLOCKER_MESSAGES } from '../settings/blockerMessages';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -27,12 +27,8 @@ interface PinCardProps {
 }
 
 export function PinCard({ form, locatesOnMount }: PinCardProps): ReactElement {
-  const { permissionGateway } = useServices();
-  const { isLocating, failure, locate } = useCurrentLocationPin(form.setPin, locatesOnMount);
-  const settingsAction = {
-    label: 'Open settings',
-    onPress: () => permissionGateway.openSystemSettings(),
-  };
+  const settingsAction = useSystemSettingsAction();
+  const { isLocating, failure, requestFix } = useCurrentLocationPin(form, locatesOnMount);
 
   return (
     <Card>
@@ -44,7 +40,7 @@ export function PinCard({ form, locatesOnMount }: PinCardProps): ReactElement {
             icon={LocateFixed}
             variant="link"
             isBusy={isLocating}
-            onPress={locate}
+            onPress={requestFix}
           />
           {form.pin && (
             <Button label="Remove pin" variant="plain" onPress={() => form.setPin(null)} />

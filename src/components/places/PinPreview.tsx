@@ -1,6 +1,6 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { PLACE_STYLES } from '../../constants/placeStyles';
 import { RADII, SPACING, TONES } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -11,12 +11,6 @@ import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { changeSettings } from '../../store/thunks/settingsThunks';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-
-const MAP_PROVIDER = Platform.select({
-  ios: 'Apple',
-  android: 'Google',
-  default: 'Apple or Google',
-});
 
 /** The map, or the offer to load it. Nothing where the device has no map. */
 export function PinPreview({ form }: { form: PlaceForm }): ReactElement | null {
@@ -33,7 +27,7 @@ export function PinPreview({ form }: { form: PlaceForm }): ReactElement | null {
       <View style={[styles.frame, styles.offer]}>
         <Button label="Show map" icon={MapIcon} shape="round" onPress={() => setMapEnabled(true)} />
         <AppText variant="metadata" color="textSecondary" style={styles.offerText}>
-          {MAP_PROVIDER} serves the map and sees which area you look at.
+          Apple or Google serves the map and sees which area you look at.
         </AppText>
       </View>
     );

@@ -10,6 +10,7 @@ import { isPinned } from '../../domain/geometry';
 import { formatCount, formatNumber } from '../../domain/text';
 import type { Place } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { selectIsOnline } from '../../store/selectors/deviceSelectors';
 import {
   selectCurrentPlace,
@@ -33,6 +34,7 @@ export function PlaceRow({ place }: { place: Place }): ReactElement {
   const isCurrent = useAppSelector((state) => selectCurrentPlace(state).place?.id === place.id);
   const isOnline = useAppSelector(selectIsOnline);
   const areAlertsEnabled = useAppSelector((state) => state.settings.alertsEnabled);
+  const isCompact = useIsCompactScreen();
   const isEditable = place.kind !== 'anywhere';
   const countLabel = taskCount > 0 ? formatCount(taskCount, 'task') : 'No tasks';
   const matchRule = formatMatchRule(place, isOnline);
@@ -53,7 +55,9 @@ export function PlaceRow({ place }: { place: Place }): ReactElement {
         }
         trailing={
           <View style={styles.status}>
-            {isCurrent && <Tag text="Here" tone="success" icon={LocateFixed} />}
+            {isCurrent && (
+              <Tag text="Here" tone="success" icon={isCompact ? undefined : LocateFixed} />
+            )}
             {place.arrivalAlert && (
               <Icon
                 icon={areAlertsEnabled ? BellRing : BellOff}
@@ -71,5 +75,5 @@ export function PlaceRow({ place }: { place: Place }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 3 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -24,7 +24,9 @@ export function RadiusSlider({ radiusM, onChange }: RadiusSliderProps): ReactEle
         <AppText color="textSecondary">{valueLabel}</AppText>
       </View>
       <Slider
-        aria-label="Radius"
+        // The slider hands its props straight to a native view, which does not read aria-label.
+        accessibilityLabel="Radius"
+        accessibilityValue={{ text: valueLabel }}
         aria-valuemin={MIN_RADIUS_M}
         aria-valuemax={MAX_RADIUS_M}
         aria-valuenow={radiusM}

@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { DONE_VISIBLE_DAY_COUNT } from '../../domain/planSections';
+import { DONE_VISIBLE_DAY_COUNT } from '../../domain/doneTasks';
 import { formatCount } from '../../domain/text';
 import type { Task } from '../../domain/types';
 import { useDialog } from '../../hooks/useDialog';

@@ -4,7 +4,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ComponentProps, ReactElement } from 'react';
-import { DONE_VISIBLE_DAY_COUNT, UPCOMING_DAY_COUNT } from '../../domain/planSections';
+import { DONE_VISIBLE_DAY_COUNT } from '../../domain/doneTasks';
+import { UPCOMING_DAY_COUNT } from '../../domain/planSections';
 import { EmptyState } from '../ui/EmptyState';
 import type { PlanView } from './planItems';
 

@@ -1,6 +1,7 @@
 import { formatDayHeading } from '../../domain/dateLabels';
-import { DONE_VISIBLE_DAY_COUNT } from '../../domain/planSections';
-import type { DoneSections, PlanSections, PlanSegment } from '../../domain/planSections';
+import { DONE_VISIBLE_DAY_COUNT } from '../../domain/doneTasks';
+import type { DoneSections } from '../../domain/doneTasks';
+import type { PlanSections, PlanSegment } from '../../domain/planSections';
 import type { DayKey, Task } from '../../domain/types';
 
 export type PlanView = PlanSegment | 'done';

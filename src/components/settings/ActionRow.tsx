@@ -15,7 +15,7 @@ interface ActionRowProps {
   subtitle: string;
   /** Replaces the subtitle while `action` runs. */
   progressLabel: string;
-  /** Resolves to the result message, or to null when the user backed out. */
+  /** Resolves to the result message, or to null when the user cancelled. */
   action: () => Promise<string | null>;
 }
 

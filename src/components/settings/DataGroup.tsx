@@ -18,10 +18,10 @@ import { ActionRow } from './ActionRow';
 
 function ImportRow(): ReactElement {
   const dispatch = useAppDispatch();
-  const { enable } = useFeature('reminders');
+  const { requestFeature } = useFeature('reminders');
 
   async function runImport(): Promise<string | null> {
-    return (await enable()) ? formatImportResult(await dispatch(importReminders())) : null;
+    return (await requestFeature()) ? formatImportResult(await dispatch(importReminders())) : null;
   }
 
   return (

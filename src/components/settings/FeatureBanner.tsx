@@ -2,37 +2,38 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useFeature } from '../../hooks/useFeature';
-import { useServices } from '../../hooks/useServices';
-import type { Feature, FeatureBlocker } from '../../store/slices/deviceSlice';
+import { useSystemSettingsAction } from '../../hooks/useSystemSettingsAction';
+import type { Feature } from '../../store/slices/deviceSlice';
 import { Banner } from '../ui/Banner';
-
-export const BLOCKER_MESSAGES: Record<FeatureBlocker, string> = {
-  location: 'Location access is turned off.',
-  backgroundLocation: 'Alerts need location access set to “Always”.',
-  approximateLocation: 'Alerts need precise location.',
-  notifications: 'Notifications are turned off.',
-  calendar: 'Calendar access is turned off.',
-  reminders: 'Reminders access is turned off.',
-  regionRegistration:
-    "Arrival alerts are off: this phone couldn't watch your places. Check that location services are on.",
-};
+import { BLOCKER_MESSAGES } from './blockerMessages';
 
 interface FeatureBannerProps {
   feature: Feature;
+  onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Says why `feature` was switched off, when the device and not the user did it. */
-export function FeatureBanner({ feature, style }: FeatureBannerProps): ReactElement | null {
-  const { permissionGateway } = useServices();
-  const { enable } = useFeature(feature);
+export function FeatureBanner({
+  feature,
+  onDismiss,
+  style,
+}: FeatureBannerProps): ReactElement | null {
+  const settingsAction = useSystemSettingsAction();
+  const { requestFeature } = useFeature(feature);
   const blocker = useAppSelector((state) => state.device.featureBlockers[feature]);
   if (!blocker) return null;
   const action =
     blocker === 'regionRegistration'
-      ? { label: 'Try again', onPress: enable }
-      : { label: 'Open settings', onPress: () => permissionGateway.openSystemSettings() };
+      ? { label: 'Try again', onPress: requestFeature }
+      : settingsAction;
   return (
-    <Banner tone="warning" message={BLOCKER_MESSAGES[blocker]} action={action} style={style} />
+    <Banner
+      tone="warning"
+      message={BLOCKER_MESSAGES[blocker]}
+      action={action}
+      onDismiss={onDismiss}
+      style={style}
+    />
   );
 }

@@ -43,14 +43,14 @@ function selectAlertsSubtitle({ settings, places }: RootState): string {
 }
 
 function FeatureRow({ feature, subtitle }: { feature: Feature; subtitle: string }): ReactElement {
-  const { isEnabled, toggle } = useFeature(feature);
+  const { isEnabled, toggleFeature } = useFeature(feature);
   return (
     <View>
       <SwitchRow
         {...FEATURE_ROWS[feature]}
         subtitle={subtitle}
         isOn={isEnabled}
-        onToggle={toggle}
+        onToggle={toggleFeature}
       />
       <FeatureBanner feature={feature} style={styles.banner} />
     </View>

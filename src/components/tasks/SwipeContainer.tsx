@@ -67,7 +67,7 @@ export function SwipeContainer({
   const { gesture, offset } = controller;
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.container}>
         <SwipeUnderlay {...rightSwipeHint} offset={offset} direction={1} />
         <SwipeUnderlay {...leftSwipeHint} offset={offset} direction={-1} />

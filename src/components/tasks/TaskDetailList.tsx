@@ -43,39 +43,61 @@ function getDetailStyle(kind: TaskDetailKind, place: Place): DetailStyle {
   return DETAIL_STYLES[kind];
 }
 
+function Detail({
+  detail: { kind, text },
+  place,
+}: {
+  detail: TaskDetail;
+  place: Place;
+}): ReactElement {
+  const { icon, tone, isTag } = getDetailStyle(kind, place);
+  if (isTag) return <Tag text={text} tone={tone} icon={icon} />;
+  const { color } = TONES[tone];
+  return (
+    <View style={styles.detail}>
+      {icon && <Icon icon={icon} size={13} color={color} />}
+      {kind !== 'notes' && (
+        <AppText
+          variant="metadata"
+          color={kind === 'place' ? 'textSecondary' : color}
+          style={styles.text}
+        >
+          {text}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
 interface TaskDetailListProps {
   details: readonly TaskDetail[];
   place: Place;
 }
 
 export function TaskDetailList({ details, place }: TaskDetailListProps): ReactElement {
+  const elements = details.map((detail) => (
+    <Detail key={detail.kind} detail={detail} place={place} />
+  ));
+  // The notes icon wraps together with the detail before it, so that it never has a line to itself.
+  const pairIndex = details.at(-1)?.kind === 'notes' ? -2 : details.length;
   return (
     <View style={styles.list}>
-      {details.map(({ kind, text }) => {
-        const { icon, tone, isTag } = getDetailStyle(kind, place);
-        if (isTag) return <Tag key={kind} text={text} tone={tone} icon={icon} />;
-        const { color } = TONES[tone];
-        return (
-          <View key={kind} style={styles.detail}>
-            {icon && <Icon icon={icon} size={13} color={color} />}
-            {kind !== 'notes' && (
-              <AppText
-                variant="metadata"
-                color={kind === 'place' ? 'textSecondary' : color}
-                style={styles.text}
-              >
-                {text}
-              </AppText>
-            )}
-          </View>
-        );
-      })}
+      {elements.slice(0, pairIndex)}
+      {pairIndex < 0 && <View style={styles.pair}>{elements.slice(pairIndex)}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   list: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
-  detail: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
+  detail: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    maxWidth: '100%',
+    flexShrink: 1,
+    minWidth: 13,
+  },
+  pair: { flexDirection: 'row', alignItems: 'center', gap: 8, maxWidth: '100%' },
   text: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { getTaskDetails } from '../../domain/taskDetails';
 import type { TaskDetailOptions } from '../../domain/taskDetails';
+import { isOverdue as isTaskOverdue, parseTask } from '../../domain/taskRules';
 import type { Task } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useSwipeGesture } from '../../hooks/useSwipeGesture';
@@ -52,7 +53,7 @@ export const TaskRow = memo(function TaskRow({
 
   const details = getTaskDetails(task, place, taskContext, labelContext, { view, day });
   const isDone = status === 'done';
-  const isOverdue = details.some(({ kind }) => kind === 'overdue');
+  const isOverdue = isTaskOverdue(parseTask(task), taskContext.nowMs);
   const { toggleDone, postponeTask } = useTaskActions(task, isDone, isOverdue);
   const swipe = useSwipeGesture({
     itemId: task.id,
@@ -127,5 +128,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.card,
   },
   doneTitle: { textDecorationLine: 'line-through' },
-  footer: { paddingLeft: CHECKBOX_COLUMN_WIDTH, paddingRight: SPACING.gap, paddingBottom: 12 },
+  footer: { paddingLeft: CHECKBOX_COLUMN_WIDTH, paddingRight: 10, paddingBottom: 12 },
 });

@@ -27,7 +27,7 @@ interface AnimatedCellProps extends ViewProps {
   ref?: Ref<View>;
 }
 
-/** A FlashList cell that slides when its item moves, and fades when its item arrives or leaves. */
+/** A FlashList cell that slides when its item moves, and fades when its item enters or leaves. */
 export function AnimatedCell({ index, style, ...props }: AnimatedCellProps): ReactElement {
   const { items, isMoving, leavingKeys } = use(ListMotionContext);
   const isMotionReduced = useReducedMotion();
@@ -36,18 +36,17 @@ export function AnimatedCell({ index, style, ...props }: AnimatedCellProps): Rea
   // A recycled cell must not slide from the position of the item that it showed before.
   const [assignment, setAssignment] = useState({ itemKey, items });
   if (assignment.itemKey !== itemKey) setAssignment({ itemKey, items });
-  const hasArrived = assignment.items === items;
+  const isEntering = assignment.items === items;
 
   let motionStyle = null;
   if (leavingKeys.has(itemKey)) motionStyle = LEAVING_STYLE;
-  else if (isMoving) motionStyle = hasArrived ? ARRIVING_STYLE : MOVING_STYLE;
+  else if (isMoving) motionStyle = isEntering ? ENTERING_STYLE : MOVING_STYLE;
 
-  return (
-    <Animated.View style={[style, RESTING_STYLE, !isMotionReduced && motionStyle]} {...props} />
-  );
+  return <Animated.View style={[style, IDLE_STYLE, !isMotionReduced && motionStyle]} {...props} />;
 }
 
-const RESTING_STYLE = { opacity: 1 };
+// Reanimated remembers the previous `top` only while a transition is attached.
+const IDLE_STYLE = { opacity: 1, transitionProperty: 'top', transitionDuration: 0 } as const;
 
 const MOVING_STYLE = {
   transitionProperty: 'top',
@@ -56,7 +55,7 @@ const MOVING_STYLE = {
 } as const;
 
 // Stays hidden at first, while the rows around it slide apart.
-const ARRIVING_STYLE = {
+const ENTERING_STYLE = {
   animationName: { from: { opacity: 0 }, '55%': { opacity: 0 }, to: { opacity: 1 } },
   animationDuration: MOVE_DURATION_MS,
 } as const;

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LIST_END_PADDING, SPACING } from '../../constants/theme';
 import { HoldRowsContext } from '../../hooks/useHoldRows';
+import { useScrollEdge } from '../../hooks/useScrollEdge';
 import {
   AnimatedCell,
   HOLD_DURATION_MS,
@@ -49,6 +50,7 @@ export function AnimatedList<Item extends ListItem>({
   scrollResetKey,
 }: AnimatedListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
+  const scrollEdgeProps = useScrollEdge();
   useScrollToTop(listRef);
   useEffect(
     () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
@@ -81,6 +83,7 @@ export function AnimatedList<Item extends ListItem>({
     <HoldRowsContext value={() => setHoldCount((count) => count + 1)}>
       <ListMotionContext value={motion}>
         <FlashList
+          {...scrollEdgeProps}
           ref={listRef}
           data={visibleItems}
           renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -17,6 +18,7 @@ interface BannerProps {
   tone: Tone;
   icon?: LucideIcon;
   action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,6 +27,7 @@ export function Banner({
   tone,
   icon = TriangleAlert,
   action,
+  onDismiss,
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
@@ -36,15 +39,24 @@ export function Banner({
       role={isAlert ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: colors[tint] }, style]}
     >
-      <Icon icon={icon} size={16} color={color} />
-      <AppText variant="metadata" color={color} style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-          <AppText variant="label" color={color} style={styles.actionLabel}>
-            {action.label}
+      <View style={styles.content}>
+        <View style={styles.messageRow}>
+          <Icon icon={icon} size={16} color={color} />
+          <AppText variant="metadata" color={color} style={styles.message}>
+            {message}
           </AppText>
+        </View>
+        {action && (
+          <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+            <AppText variant="label" color={color} style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+      {onDismiss && (
+        <Touchable label="Dismiss" onPress={onDismiss} style={styles.dismiss}>
+          <Icon icon={X} size={16} color={color} />
         </Touchable>
       )}
     </View>
@@ -54,13 +66,28 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'flex-start',
     paddingHorizontal: 12,
     borderRadius: RADII.control,
   },
-  message: { flex: 1, paddingVertical: 10 },
-  action: { maxWidth: '45%', justifyContent: 'center' },
-  actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
+  // The action sits beside a message that leaves room for it, and otherwise below.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: 8,
+  },
+  messageRow: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  message: { flexShrink: 1, paddingVertical: 10 },
+  action: { justifyContent: 'flex-end', marginTop: -16, paddingTop: 16, paddingBottom: 13 },
+  actionLabel: { textDecorationLine: 'underline' },
+  dismiss: { alignItems: 'center', justifyContent: 'center', marginRight: -12 },
 });

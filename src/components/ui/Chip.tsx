@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { RADII, TONES } from '../../constants/theme';
 import type { Tone } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
@@ -22,7 +21,8 @@ interface ChipProps {
   accessibilityLabel?: string;
   /** Adds a button that removes the chip's value. */
   clearAction?: { label: string; onPress: () => void };
-  style?: StyleProp<ViewStyle>;
+  /** Shares the width of its row with the other chips. */
+  isStretched?: boolean;
 }
 
 export function Chip({
@@ -34,20 +34,30 @@ export function Chip({
   tone = 'accent',
   accessibilityLabel,
   clearAction,
-  style,
+  isStretched = false,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const color = isActive ? TONES[tone].color : 'textSecondary';
   const tint = colors[TONES[tone].tint];
   return (
-    <View style={[styles.chip, isActive && { backgroundColor: tint, borderColor: tint }, style]}>
+    <View
+      style={[
+        styles.chip,
+        isActive && { backgroundColor: tint, borderColor: tint },
+        isStretched && styles.stretchedChip,
+      ]}
+    >
       <Touchable
         role={role}
         label={accessibilityLabel ?? label}
         aria-checked={role === 'radio' ? isActive : undefined}
         onPress={onPress}
-        style={[styles.content, clearAction && styles.contentBeforeClear]}
+        style={[
+          styles.content,
+          isStretched && styles.stretchedContent,
+          clearAction && styles.contentBeforeClear,
+        ]}
       >
         {icon && <Icon icon={icon} size={16} color={color} />}
         <AppText variant="control" color={color} style={styles.label}>
@@ -82,6 +92,8 @@ const useStyles = createThemedStyles((colors) => ({
     margin: -1,
     paddingHorizontal: 11,
   },
+  stretchedChip: { flexGrow: 1 },
+  stretchedContent: { gap: 5, paddingHorizontal: 7 },
   contentBeforeClear: { paddingRight: 0 },
   label: { flexShrink: 1 },
   clear: { alignItems: 'center', justifyContent: 'center', margin: -1, marginHorizontal: -5 },

@@ -33,6 +33,7 @@ export function Dialog({
       <View
         role="alertdialog"
         aria-modal
+        collapsable={false}
         aria-label={title}
         onAccessibilityEscape={cancelDialog}
         style={styles.dialog}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADII, TONES } from '../../constants/theme';
 import type { Tone } from '../../constants/theme';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 
@@ -15,11 +16,17 @@ interface EmblemProps {
 export function Emblem({ icon, tone }: EmblemProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isCompact = useIsCompactScreen();
   const { color, tint } = TONES[tone];
   return (
     <View
       aria-hidden
-      style={[styles.circle, styles.outerRing, { borderColor: `${colors[color]}40` }]}
+      style={[
+        styles.circle,
+        styles.outerRing,
+        isCompact && styles.compactRing,
+        { borderColor: `${colors[color]}40` },
+      ]}
     >
       <View style={[styles.circle, styles.innerRing, { backgroundColor: colors[tint] }]}>
         <View style={[styles.circle, styles.center]}>
@@ -40,6 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1.5,
     borderStyle: 'dashed',
   },
+  compactRing: { margin: -28, transform: [{ scale: 0.66 }] },
   innerRing: { width: 120, height: 120 },
   center: {
     width: 72,

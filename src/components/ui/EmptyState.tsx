@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/theme';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { AppText } from './AppText';
 import { Emblem } from './Emblem';
 
@@ -9,6 +10,7 @@ interface EmptyStateProps {
   icon: LucideIcon;
   tone: Tone;
   title: string;
+  titleVariant?: 'heading' | 'screenTitle';
   message: string;
   detail?: string;
   /** The buttons that say what to do next. */
@@ -19,14 +21,16 @@ export function EmptyState({
   icon,
   tone,
   title,
+  titleVariant = 'heading',
   message,
   detail,
   children,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useIsCompactScreen();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
       <Emblem icon={icon} tone={tone} />
-      <AppText role="heading" variant="heading" style={[styles.text, styles.title]}>
+      <AppText role="heading" variant={titleVariant} style={[styles.text, styles.title]}>
         {title}
       </AppText>
       <AppText color="textSecondary" style={styles.text}>
@@ -44,7 +48,8 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: 4, paddingTop: 36, paddingBottom: 20 },
+  compactContainer: { paddingTop: 12, paddingBottom: 12 },
   text: { maxWidth: 320, textAlign: 'center' },
-  title: { marginTop: 16, marginBottom: 2 },
+  title: { marginTop: 16, marginBottom: 4 },
   actions: { alignItems: 'center', gap: 8, marginTop: 14 },
 });

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 const TOP_CLEARANCE = 12;
 
 interface KeyboardLayerProps {
-  /** Screen readers skip the area above the content, and use the content's own way out. */
+  /** Screen readers skip the area above the content, and use the content's own dismiss control. */
   onPressOutside: () => void;
   children: ReactNode;
 }

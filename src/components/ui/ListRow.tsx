@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
@@ -22,7 +24,7 @@ interface ListRowProps {
   onPress?: () => void;
   role?: 'button' | 'radio' | 'checkbox' | 'switch';
   isChecked?: boolean;
-  /** Replaces the default ending: a chevron on a button, a tick on a checked row. */
+  /** Replaces the chevron of a button, the tick of a radio or the box of a checkbox. */
   trailing?: ReactNode;
   /** What `trailing` shows, for screen readers. */
   trailingLabel?: string;
@@ -41,7 +43,20 @@ export function ListRow({
   trailingLabel,
   ...props
 }: ListRowProps & Leading): ReactElement {
-  const hasDefaultEnding = trailing === undefined;
+  function renderDefaultTrailing(): ReactNode {
+    if (role === 'checkbox') {
+      return (
+        <Icon
+          icon={isChecked ? SquareCheck : Square}
+          size={24}
+          color={isChecked ? 'accent' : 'outline'}
+        />
+      );
+    }
+    if (isChecked) return <Icon icon={Check} size={22} color="accent" strokeWidth={2.5} />;
+    return onPress && role === 'button' && <Icon icon={ChevronRight} size={18} />;
+  }
+
   const content = (
     <>
       {'leading' in props ? props.leading : <IconCircle icon={props.icon} tone={props.tone} />}
@@ -61,11 +76,7 @@ export function ListRow({
           </AppText>
         )}
       </View>
-      {trailing}
-      {hasDefaultEnding && onPress && role === 'button' && <Icon icon={ChevronRight} size={18} />}
-      {hasDefaultEnding && isChecked && (
-        <Icon icon={Check} size={22} color="accent" strokeWidth={2.5} />
-      )}
+      {trailing === undefined ? renderDefaultTrailing() : trailing}
     </>
   );
 

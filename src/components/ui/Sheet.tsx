@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
 import { useBackPress } from '../../hooks/useBackPress';
+import { useScrollEdge } from '../../hooks/useScrollEdge';
 import type { SheetController } from '../../hooks/useSheet';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from './AppText';
@@ -43,6 +44,7 @@ export function Sheet({
   footer,
   children,
 }: SheetProps): ReactElement {
+  const scrollEdgeProps = useScrollEdge();
   const { progress, isClosing, close } = controller;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -77,7 +79,7 @@ export function Sheet({
           onLayout={(event) => height.set(event.nativeEvent.layout.height)}
           style={[
             styles.sheet,
-            { paddingBottom: Math.max(insets.bottom, SPACING.card) },
+            { paddingBottom: Math.max(insets.bottom + SPACING.gap, SPACING.card) },
             isClosing && styles.closingSheet,
             slideStyle,
           ]}
@@ -101,6 +103,7 @@ export function Sheet({
             </View>
           </GestureDetector>
           <ScrollView
+            {...scrollEdgeProps}
             ref={scrollRef}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"

@@ -30,7 +30,7 @@ export function Tag({ text, tone, icon, shape = 'regular' }: TagProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  tag: { flexDirection: 'row', alignItems: 'center', gap: 5, maxWidth: '100%' },
+  tag: { flexDirection: 'row', alignItems: 'center', gap: 5, maxWidth: '100%', flexShrink: 1 },
   regular: { paddingHorizontal: 7, paddingVertical: 2, borderRadius: RADII.badge },
   round: { paddingHorizontal: 9, paddingVertical: 3, borderRadius: RADII.round },
   text: { flexShrink: 1 },

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
+// iOS has no trait for a tab, so VoiceOver would read one as plain text.
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
   label: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -18,7 +21,7 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   return (
     <Pressable
-      role={role}
+      role={role === 'tab' ? TAB_ROLE : role}
       aria-label={label}
       disabled={disabled}
       style={({ pressed }) => [

@@ -19,7 +19,7 @@ export function formatContents({ tasks, places }: Pick<AppData, 'tasks' | 'place
 export function formatLastBackup(lastBackupAt: Instant | null, context: LabelContext): string {
   return lastBackupAt === null
     ? 'No backup made yet'
-    : `Last made ${formatDateValue(lastBackupAt, context)}`;
+    : `Last shared ${formatDateValue(lastBackupAt, context)}`;
 }
 
 export function formatBackupSummary({ savedAt, data }: Backup): string {

@@ -1,24 +1,10 @@
 import { resolveCurrentPlace } from '../../domain/currentPlace';
 import type { AppData, ContextState, Settings } from '../../domain/types';
 import type { CalendarSource } from '../../services/CalendarSource';
-import type { PermissionGateway } from '../../services/PermissionGateway';
+import { readPermissions } from '../../services/readPermissions';
 import type { Services } from '../../services/Services';
 import { withTimeout } from '../../services/withTimeout';
-import {
-  FEATURE_PERMISSIONS,
-  FEATURE_SETTINGS,
-  FEATURES,
-  findFeatureBlocker,
-} from '../featureRequirements';
-import type { DeviceState, Feature } from '../slices/deviceSlice';
-
-async function isFeaturePermitted(feature: Feature, gateway: PermissionGateway): Promise<boolean> {
-  const permissions: DeviceState['permissions'] = {};
-  for (const name of FEATURE_PERMISSIONS[feature]) {
-    permissions[name] = await gateway.getPermission(name);
-  }
-  return findFeatureBlocker(feature, permissions) === null;
-}
+import { FEATURE_SETTINGS, FEATURES, findFeatureBlocker } from '../featureRequirements';
 
 /** Calendar ids differ between phones. When none of the chosen ones exists, all are selected. */
 async function adaptCalendarSettings(
@@ -43,11 +29,9 @@ function createManualContext({ contextState, places }: AppData, nowMs: number): 
 /** Switches off each feature of `data` whose permission this phone lacks. Never prompts. */
 export async function adaptToDevice(data: AppData, services: Services): Promise<AppData> {
   const settings = { ...data.settings, onboardingDone: true };
+  const permissions = await readPermissions(services.permissionGateway);
   for (const feature of FEATURES) {
-    settings[FEATURE_SETTINGS[feature]] &&= await isFeaturePermitted(
-      feature,
-      services.permissionGateway,
-    );
+    settings[FEATURE_SETTINGS[feature]] &&= findFeatureBlocker(feature, permissions) === null;
   }
   settings.alertsEnabled &&= settings.locationEnabled;
   const calendarSettings = settings.calendarEnabled

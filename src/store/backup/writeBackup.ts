@@ -19,8 +19,5 @@ export async function writeBackup(
       : error;
   });
   // The data is restored at this point, so a failure here must not report a failed restore.
-  await Promise.allSettled([
-    services.alertGateway.clearNotifications(),
-    services.fileGateway.clearTemporaryFiles(),
-  ]);
+  await services.alertGateway.clearNotifications().catch(() => undefined);
 }

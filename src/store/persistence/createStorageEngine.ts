@@ -1,5 +1,5 @@
 import type { Storage } from 'redux-persist';
-import { createInitialData } from '../../domain/presets';
+import { createInitialData } from '../../domain/initialData';
 import type { KeyValueStore } from '../../services/KeyValueStore';
 import { PERSISTED_KEYS, pickPersistedState, toPersistedState } from '../persistedState';
 import type { PersistedState } from '../persistedState';

@@ -1,5 +1,6 @@
 import { groupTasksByDay } from '../../domain/agenda';
-import { buildDoneSections, buildPlanSections } from '../../domain/planSections';
+import { buildDoneSections } from '../../domain/doneTasks';
+import { buildPlanSections } from '../../domain/planSections';
 import { createSearchEntry, searchTasks } from '../../domain/search';
 import type { SearchEntry } from '../../domain/search';
 import type { DayKey, Task } from '../../domain/types';

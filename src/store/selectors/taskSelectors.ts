@@ -1,4 +1,4 @@
-import { compareByCompletion, parseDoneTask } from '../../domain/planSections';
+import { parseDoneTask, compareByCompletion } from '../../domain/doneTasks';
 import { compareByDue, parseTask } from '../../domain/taskRules';
 import type { Task } from '../../domain/types';
 import type { RootState } from '../rootReducer';

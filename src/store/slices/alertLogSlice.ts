@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 import { getRecentAlerts } from '../../domain/arrivalAlerts';
-import { createInitialData } from '../../domain/presets';
+import { createInitialData } from '../../domain/initialData';
 import type { AlertLog } from '../../domain/types';
 
 export const alertLogSlice = createSlice({
@@ -13,7 +13,10 @@ export const alertLogSlice = createSlice({
       ...getRecentAlerts(state, Date.parse(entry.firedAt)),
       entry,
     ],
+    /** Removes the entry of an alert that could not be posted. */
+    alertRetracted: (state, { payload: id }: PayloadAction<string>) =>
+      state.filter((entry) => entry.id !== id),
   },
 });
 
-export const { alertLogged } = alertLogSlice.actions;
+export const { alertLogged, alertRetracted } = alertLogSlice.actions;

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
-import { createInitialData } from '../../domain/presets';
+import { createInitialData } from '../../domain/initialData';
 import type { Place } from '../../domain/types';
 
 export const placesSlice = createSlice({

@@ -9,8 +9,8 @@ import type { ArrivalAlert } from '../../services/AlertGateway';
 import { withTimeout } from '../../services/withTimeout';
 import type { RootState } from '../rootReducer';
 import { selectOpenTasks } from '../selectors/taskSelectors';
-import { alertLogged } from '../slices/alertLogSlice';
-import { featureBlocked } from '../slices/deviceSlice';
+import { alertLogged, alertRetracted } from '../slices/alertLogSlice';
+import { featureLost } from '../slices/deviceSlice';
 import { settingsChanged } from '../slices/settingsSlice';
 import type { AppThunk } from '../types';
 import { overrideCurrentPlace } from './contextThunks';
@@ -43,26 +43,28 @@ export function syncRegions(): AppThunk {
       try {
         return await withTimeout(alertGateway.registerRegions(places));
       } catch {
-        dispatch(featureBlocked({ feature: 'alerts', blocker: 'regionRegistration' }));
+        dispatch(featureLost({ feature: 'alerts', blocker: 'regionRegistration' }));
         await commitChange(() => [settingsChanged({ alertsEnabled: false })]).catch(
           () => undefined,
         );
       }
     }
-    await alertGateway.clearRegions().catch(() => undefined);
+    await withTimeout(alertGateway.clearRegions()).catch(() => undefined);
   };
 }
 
 /** The cooldown is stored before the alert is posted, so concurrent arrivals post once. */
 export function postArrivalAlert(placeId: string): AppThunk {
   return async (_dispatch, _getState, { services, commitChange }) => {
+    const id = createUuid();
     let alert: ArrivalAlert | null = null;
     await commitChange((state) => {
       const nowMs = services.clock.getNowMs();
       alert = createArrivalAlert(state, placeId, nowMs);
-      return alert ? [alertLogged({ id: createUuid(), placeId, firedAt: toInstant(nowMs) })] : [];
+      return alert ? [alertLogged({ id, placeId, firedAt: toInstant(nowMs) })] : [];
     });
-    if (alert) await services.alertGateway.post(alert);
+    if (!alert) return;
+    await services.alertGateway.post(alert).catch(() => commitChange(() => [alertRetracted(id)]));
   };
 }
 

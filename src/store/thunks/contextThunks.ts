@@ -57,6 +57,7 @@ export function trackLocation(): AppThunk<Unsubscribe> {
 
     function recordResult(fix: LocationFix | null): void {
       stopAwaitingFirstFix();
+      dispatch(deviceChanged({ isFixMissing: fix === null }));
       // No user action is waiting on this write, and the next fix repeats it.
       dispatch(fix ? recordFix(fix) : recordMissingFix()).catch(() => undefined);
     }

@@ -19,3 +19,11 @@ export function readDeviceState(): AppThunk<void> {
     dispatch(foregroundRead(appHost.isInForeground()));
   };
 }
+
+/** Restarts the JavaScript runtime once the queued changes are stored. */
+export function reloadApp(): AppThunk {
+  return async (_dispatch, _getState, { services, commitChange }) => {
+    await commitChange(() => []);
+    await services.appHost.reloadApp();
+  };
+}

@@ -1,5 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { PERMISSION_NAMES } from '../../services/PermissionGateway';
+import { readPermissions } from '../../services/readPermissions';
 import {
   FEATURE_PERMISSIONS,
   FEATURE_SETTINGS,
@@ -9,7 +9,12 @@ import {
 import type { RootState } from '../rootReducer';
 import { selectCurrentPlace, selectIsFallbackOverride } from '../selectors/placeSelectors';
 import { overrideCleared, overrideSet } from '../slices/contextStateSlice';
-import { featureBlocked, featureUnblocked, permissionsRead } from '../slices/deviceSlice';
+import {
+  featureBlocked,
+  featureLost,
+  featureUnblocked,
+  permissionsRead,
+} from '../slices/deviceSlice';
 import type { Feature } from '../slices/deviceSlice';
 import { settingsChanged } from '../slices/settingsSlice';
 import type { AppThunk } from '../types';
@@ -76,27 +81,17 @@ export function disableFeature(feature: Feature): AppThunk {
   };
 }
 
-function readPermissions(): AppThunk {
-  return async (dispatch, _getState, { services }) => {
-    const entries = await Promise.all(
-      PERMISSION_NAMES.map(async (name) => [
-        name,
-        await services.permissionGateway.getPermission(name),
-      ]),
-    );
-    dispatch(permissionsRead(Object.fromEntries(entries)));
-  };
-}
-
 /** Reads the permissions, switches off each feature that lost one, and registers the regions. */
 export function reconcileFeatures(): AppThunk {
-  return async (dispatch, getState) => {
-    await dispatch(readPermissions());
+  return async (dispatch, getState, { services }) => {
+    dispatch(permissionsRead(await readPermissions(services.permissionGateway)));
     for (const feature of FEATURES) {
       const { settings, device } = getState();
       const blocker = findFeatureBlocker(feature, device.permissions);
-      if (blocker !== null && settings[FEATURE_SETTINGS[feature]]) {
-        dispatch(featureBlocked({ feature, blocker }));
+      // A permission that could not be read has not been revoked.
+      const isKnown = FEATURE_PERMISSIONS[feature].every((name) => device.permissions[name]);
+      if (isKnown && blocker !== null && settings[FEATURE_SETTINGS[feature]]) {
+        dispatch(featureLost({ feature, blocker }));
         await dispatch(disableFeature(feature));
       }
     }

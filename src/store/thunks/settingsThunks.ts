@@ -1,5 +1,6 @@
-import { createInitialData } from '../../domain/presets';
+import { createInitialData } from '../../domain/initialData';
 import type { Settings } from '../../domain/types';
+import { withTimeout } from '../../services/withTimeout';
 import { toPersistedState } from '../persistedState';
 import { persistedStateReplaced } from '../rootReducer';
 import { deviceChanged } from '../slices/deviceSlice';
@@ -7,10 +8,17 @@ import { settingsChanged } from '../slices/settingsSlice';
 import type { AppThunk } from '../types';
 
 /** For settings that need no permission. Features go through `enableFeature`. */
-export function changeSettings(
-  changes: Partial<Pick<Settings, 'theme' | 'mapEnabled' | 'calendarIds'>>,
-): AppThunk {
+export function changeSettings(changes: Partial<Pick<Settings, 'theme' | 'mapEnabled'>>): AppThunk {
   return (_dispatch, _getState, { commitChange }) => commitChange(() => [settingsChanged(changes)]);
+}
+
+export function toggleCalendar(calendarId: string): AppThunk {
+  return (_dispatch, _getState, { commitChange }) =>
+    commitChange(({ settings: { calendarIds } }) => {
+      const otherIds = calendarIds.filter((id) => id !== calendarId);
+      const isShown = calendarIds.includes(calendarId);
+      return [settingsChanged({ calendarIds: isShown ? otherIds : [...otherIds, calendarId] })];
+    });
 }
 
 export function deleteAllData(): AppThunk {
@@ -19,7 +27,7 @@ export function deleteAllData(): AppThunk {
     dispatch(deviceChanged({ featureBlockers: {} }));
     // The data is gone at this point, so one failure here must not skip the other steps.
     await Promise.allSettled([
-      alertGateway.clearRegions(),
+      withTimeout(alertGateway.clearRegions()),
       alertGateway.clearNotifications(),
       fileGateway.clearTemporaryFiles(),
     ]);
