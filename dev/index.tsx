@@ -42,9 +42,12 @@ function Preview(): ReactElement {
   );
 }
 
-document.addEventListener('keydown', (event) => {
-  if (event.key === 'Escape') void devControls.simulateBackPress();
-});
+// Text inputs stop key events from bubbling, so the listener captures them.
+document.addEventListener(
+  'keydown',
+  (event) => event.key === 'Escape' && devControls.simulateBackPress(),
+  { capture: true },
+);
 
 void launchApp();
 registerRootComponent(Preview);

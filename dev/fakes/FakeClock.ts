@@ -14,12 +14,18 @@ export class FakeClock implements Clock {
 
   scheduleAt(timeMs: number, callback: () => void): Unsubscribe {
     const scheduledMs = this.getNowMs();
-    const interval = setInterval(() => {
+    const checkTime = () => {
       const nowMs = this.getNowMs();
       if (nowMs >= scheduledMs && nowMs < timeMs) return;
-      clearInterval(interval);
+      cancel();
       callback();
-    }, POLL_INTERVAL_MS);
-    return () => clearInterval(interval);
+    };
+    const interval = setInterval(checkTime, POLL_INTERVAL_MS);
+    const stopWatching = this.device.watchField('clockOffsetMs', checkTime);
+    const cancel = () => {
+      clearInterval(interval);
+      stopWatching();
+    };
+    return cancel;
   }
 }

@@ -47,7 +47,7 @@ export const EDITOR_STATES = {
     await app.expectText('A block lasts');
   },
   async 'title-missing'(app) {
-    await openNewTask(app, ' ');
+    await openNewTask(app, '');
     await app.press('Save');
     await app.expectText('Give the task a title');
   },

@@ -29,8 +29,10 @@ async function pickBackupFile(app, file) {
   await (await fileChooser).setFiles(file);
 }
 
-function scrollToEnd(app) {
-  return app.page.getByText(/^Version /).scrollIntoViewIfNeeded();
+function scrollToResult(app) {
+  return app.page
+    .getByRole('alert')
+    .evaluate((banner) => banner.scrollIntoView({ block: 'center' }));
 }
 
 export const SETTINGS_STATES = {
@@ -64,11 +66,11 @@ export const SETTINGS_STATES = {
     await openSettings(app, ALL_ON);
     await app.press(/^Import from Reminders/);
     await app.expectText('3 imported');
-    await scrollToEnd(app);
+    await scrollToResult(app);
   },
   async 'backup-result'(app) {
     await saveBackup(app);
-    await scrollToEnd(app);
+    await scrollToResult(app);
   },
   async 'restore-dialog'(app) {
     await pickBackupFile(app, await saveBackup(app));
@@ -80,7 +82,7 @@ export const SETTINGS_STATES = {
     await pickBackupFile(app, backupPath);
     await app.press('Restore');
     await app.expectText('Restored 18 tasks');
-    await scrollToEnd(app);
+    await scrollToResult(app);
   },
   async 'restore-failure'(app) {
     await openSettings(app, {});
@@ -89,8 +91,7 @@ export const SETTINGS_STATES = {
       mimeType: 'application/json',
       buffer: Buffer.from('{"notes":[]}'),
     });
-    await app.page.getByRole('alert').waitFor();
-    await scrollToEnd(app);
+    await scrollToResult(app);
   },
   async privacy(app) {
     await openSettings(app, {});

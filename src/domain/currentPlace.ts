@@ -12,6 +12,8 @@ export interface CurrentPlace {
   manualUntil: Instant | null;
 }
 
+export const ELSEWHERE_NAME = 'Elsewhere';
+
 export type OverrideExpiry = 'hour' | 'tonight' | 'indefinite';
 
 export function resolveCurrentPlace(
@@ -47,7 +49,7 @@ export function getOverrideExpiry(manualUntil: Instant | null, nowMs: number): O
 }
 
 export function formatPlaceName(place: Place | null): string {
-  return place?.name ?? 'Elsewhere';
+  return place?.name ?? ELSEWHERE_NAME;
 }
 
 /** "Work until 15:30" or "Work until midnight". Undefined when no override is due to end. */

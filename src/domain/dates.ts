@@ -1,5 +1,7 @@
 import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { set } from 'date-fns/set';
+import { startOfHour } from 'date-fns/startOfHour';
 import type { DateValue, DayKey, Instant } from './types';
 
 export const MINUTE_MS = 60_000;
@@ -44,6 +46,10 @@ export function getDueMs(value: DateValue): number {
 
 export function addCalendarDays(day: DayKey, dayCount: number): DayKey {
   return toDayKey(addDays(getStartMs(day), dayCount));
+}
+
+export function getNextHour(nowMs: number): Instant {
+  return toInstant(startOfHour(addHours(nowMs, 1)));
 }
 
 export function getNextMidnightMs(nowMs: number): number {

@@ -3,6 +3,7 @@ import type { ObjectSchema, TestConfig } from 'yup';
 import { formatDegrees, parseDegrees } from './coordinateText';
 import type { Axis } from './coordinateText';
 import { createMaxLengthTest } from './createMaxLengthTest';
+import { ELSEWHERE_NAME } from './currentPlace';
 import { MAX_PLACE_NAME_LENGTH, MAX_RADIUS_M, MIN_RADIUS_M } from './limits';
 import { toPlaceNameKey } from './places';
 import { capitalize, toSingleLine } from './text';
@@ -44,6 +45,11 @@ export function createPlaceSchema(otherPlaces: readonly Place[]): ObjectSchema<P
       .transform(toSingleLine)
       .required('Give the place a name')
       .test(createMaxLengthTest(MAX_PLACE_NAME_LENGTH))
+      .test(
+        'reserved',
+        `${ELSEWHERE_NAME} means none of your places; pick another name`,
+        (name) => toPlaceNameKey(name) !== toPlaceNameKey(ELSEWHERE_NAME),
+      )
       .test('unique', (name, { createError }) => {
         const duplicate = otherPlaces.find(
           (place) => toPlaceNameKey(place.name) === toPlaceNameKey(name),

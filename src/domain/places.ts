@@ -44,5 +44,5 @@ export function formatDeletionEffect(tasks: readonly Task[]): string {
   if (tasks.length === 0) return 'It has no tasks.';
   const doneCount = tasks.filter((task) => task.status === 'done').length;
   const doneNote = doneCount > 0 ? ` (${formatNumber(doneCount)} done)` : '';
-  return `Its ${formatCount(tasks.length, 'task')}${doneNote} will move to Anywhere. Open tasks with no date will land in Inbox.`;
+  return `${formatCount(tasks.length, 'task')}${doneNote} will move to Anywhere. Open tasks with no date will land in Inbox.`;
 }

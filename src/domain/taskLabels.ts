@@ -2,7 +2,7 @@ import { formatDateValue, formatDay, formatTime, formatTimeRange } from './dateL
 import type { LabelContext } from './dateLabels';
 import { getDayKey, MINUTE_MS } from './dates';
 import type { WaitingSummary } from './nowSections';
-import { getTaskBucket, parseTask } from './taskRules';
+import { getTaskBucket, isOverdue, parseTask } from './taskRules';
 import type { TaskContext } from './taskRules';
 import { formatCount } from './text';
 import type { DateValue, Instant, Place, Task } from './types';
@@ -81,5 +81,15 @@ export function formatDestination(
   if (bucket === 'scheduled' && scheduledStart !== null) {
     return `Scheduled for ${formatTime(scheduledStart, labelContext.uses24HourClock)}`;
   }
-  return 'Available now';
+  return isOverdue(parseTask(task), taskContext.nowMs)
+    ? 'Available, and already overdue'
+    : 'Available now';
+}
+
+/** A warning about a block that lies outside the task's start and due, which still saves. */
+export function formatBlockConflict(task: Task): string | null {
+  const { startMs, dueMs, blockStartMs } = parseTask(task);
+  if (blockStartMs === null) return null;
+  if (startMs !== null && blockStartMs < startMs) return 'Scheduled before it starts';
+  return dueMs !== null && blockStartMs > dueMs ? 'Scheduled after it is due' : null;
 }

@@ -22,9 +22,10 @@ interface Agenda {
 
 export function useAgenda(): Agenda {
   const today = useAppSelector(selectToday);
-  // Null follows today, also across midnight.
-  const [selectedDay, setSelectedDay] = useState<DayKey | null>(null);
-  const day = selectedDay ?? today;
+  // A selection lasts for the day on which it was made, and then the agenda returns to today.
+  const [selection, setSelection] = useState({ day: today, selectedOn: today });
+  const day = selection.selectedOn === today ? selection.day : today;
+  const selectDay = (nextDay: DayKey) => setSelection({ day: nextDay, selectedOn: today });
   const month = getMonthStart(day);
   const tasksByDay = useAppSelector((state) => selectCalendarMonth(state, month));
   const eventQuery = useCalendarEvents(month, getMonthEnd(month));
@@ -36,8 +37,7 @@ export function useAgenda(): Agenda {
     tasksByDay,
     eventQuery,
     entries: buildAgenda(day, eventQuery.items, tasksByDay.get(day) ?? []),
-    selectDay: (nextDay) => setSelectedDay(nextDay === today ? null : nextDay),
-    selectMonth: (nextMonth) =>
-      setSelectedDay(nextMonth === getMonthStart(today) ? null : nextMonth),
+    selectDay,
+    selectMonth: (nextMonth) => selectDay(nextMonth === getMonthStart(today) ? today : nextMonth),
   };
 }

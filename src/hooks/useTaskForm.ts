@@ -60,6 +60,7 @@ export function useTaskForm(taskId: string | undefined, dueAt: DayKey | null): T
     () =>
       storedTask ?? createTask(createUuid(), { title: '', placeId: anywherePlaceId, dueAt }, nowMs),
   );
+  const [isStartPrefilled, setIsStartPrefilled] = useState(false);
   const isNew = initialTask.id !== taskId;
 
   const { control, handleSubmit, setValue, trigger } = useForm({
@@ -84,12 +85,17 @@ export function useTaskForm(taskId: string | undefined, dueAt: DayKey | null): T
   function setBlock(block: Block | null): void {
     setValue('scheduledStart', block?.start ?? null, SET_OPTIONS);
     setValue('scheduledMinutes', block?.minutes ?? null, SET_OPTIONS);
-    // A block alone would leave the task in Inbox, and it would never reach Now.
-    // A start on the block's day moves with the block, so that the task does not wait past it.
     const startsWithBlock =
       draft.scheduledStart !== null && draft.startAt === getDayKey(draft.scheduledStart);
-    if (block && (needsPlanning(draft, anywherePlaceId) || startsWithBlock)) {
+    if (block && needsPlanning(draft, anywherePlaceId)) {
+      // A block alone would leave the task in Inbox, and it would never reach Now.
       setDate('startAt', getDayKey(block.start));
+      setIsStartPrefilled(true);
+    } else if (block && startsWithBlock) {
+      // Otherwise the task could wait past its own block.
+      setDate('startAt', getDayKey(block.start));
+    } else if (startsWithBlock && isStartPrefilled) {
+      setDate('startAt', null);
     }
   }
 

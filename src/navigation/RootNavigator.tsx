@@ -54,7 +54,9 @@ export function RootNavigator(): ReactElement {
         />
         <Stack.Group
           screenOptions={PAGE_OPTIONS}
-          screenLayout={({ children }) => <PageLayout>{children}</PageLayout>}
+          screenLayout={({ children, route }) => (
+            <PageLayout listsTasks={route.name === 'Search'}>{children}</PageLayout>
+          )}
         >
           <Stack.Screen
             name="Onboarding"

@@ -11,8 +11,11 @@ interface LayoutProps {
   children: ReactNode;
 }
 
-/** A page that covers the tabs. */
-export function PageLayout({ children }: LayoutProps): ReactElement {
+/** A page that covers the tabs. One that lists tasks also shows their toasts, with Undo. */
+export function PageLayout({
+  children,
+  listsTasks,
+}: LayoutProps & { listsTasks: boolean }): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <DialogHost>
@@ -21,7 +24,7 @@ export function PageLayout({ children }: LayoutProps): ReactElement {
         offset={{ opened: insets.bottom }}
         style={[styles.toast, { bottom: insets.bottom + SPACING.page }]}
       >
-        <Toast />
+        <Toast showsErrorsOnly={!listsTasks} />
       </KeyboardStickyView>
     </DialogHost>
   );

@@ -71,7 +71,7 @@ export function ContextPickerScreen({
             {...getPlaceStyle(place)}
             title={place.name}
             subtitle={
-              taskCount > 0 ? formatAvailableHere(taskCount) : 'Nothing to do here right now'
+              taskCount > 0 ? formatAvailableHere(taskCount) : 'No tasks for this place now'
             }
             isChecked={mode === 'manual' && place.id === currentPlace?.id}
             onPress={() => picker.selectPlace(place.id)}

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { PickDateRow } from '../components/dates/PickDateRow';
 import { TaskDateSheet } from '../components/dates/TaskDateSheet';
-import { Banner } from '../components/ui/Banner';
+import { Card } from '../components/ui/Card';
 import { CardGroup } from '../components/ui/CardGroup';
 import { ListRow } from '../components/ui/ListRow';
 import { Sheet } from '../components/ui/Sheet';
@@ -60,11 +60,15 @@ export function LaterScreen({ navigation, route }: RootScreenProps<'Later'>): Re
         <PickDateRow onPress={() => setIsPickingDate(true)} />
       </CardGroup>
       {task.dueAt !== null && (
-        <Banner
-          tone="neutral"
-          icon={Flag}
-          message={`Due ${formatDateValue(task.dueAt, labelContext)}, so it has to start by then.`}
-        />
+        <Card>
+          <ListRow
+            icon={Flag}
+            tone="neutral"
+            title="Move the due"
+            subtitle={`It has to start by its due, ${formatDateValue(task.dueAt, labelContext)}`}
+            onPress={() => navigation.replace('Reschedule', { taskIds: [task.id] })}
+          />
+        </Card>
       )}
     </Sheet>
   );

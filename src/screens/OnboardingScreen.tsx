@@ -23,8 +23,13 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
   async function submitChoices(chosenPresetId: PresetId, requestsLocation: boolean): Promise<void> {
     const result = await runChange(finishOnboarding(chosenPresetId, requestsLocation));
     if (!result.isStored) return;
-    const isDenied = requestsLocation && !result.value.locationEnabled;
-    openTabs(isDenied ? 'Location is off. Tap the place at the top to change it.' : null);
+    if (result.value.locationEnabled) openTabs(null);
+    else
+      openTabs(
+        requestsLocation
+          ? 'Location is off. Pick a place on Now.'
+          : 'Tap your place on Now to change it.',
+      );
   }
 
   return (

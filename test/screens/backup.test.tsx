@@ -149,7 +149,7 @@ describe('Restore a backup on Onboarding', () => {
 
     await press('Restore');
 
-    expect(screen.getByText('Restored. Some features are off.')).toBeOnTheScreen();
+    expect(screen.getByText('Restored. Turn features on in Settings.')).toBeOnTheScreen();
   });
 
   test('stays on Onboarding and names the cause for a foreign file', async () => {

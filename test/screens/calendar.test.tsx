@@ -178,3 +178,13 @@ test('an event with no title is listed as untitled', async () => {
 
   expect(getEventLabels()).toEqual(['Untitled event, 14:00–15:00, event']);
 });
+
+test('a day that was selected yesterday gives way to today', async () => {
+  const { controls } = await renderApp({});
+  await openTab('Calendar');
+  await press('Tuesday 9 March', 'radio');
+
+  await controls.advanceClock(24 * 60);
+
+  expect(screen.getByRole('radio', { name: 'Friday 12 March' })).toBeChecked();
+});

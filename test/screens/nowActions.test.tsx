@@ -144,6 +144,16 @@ describe('Later', () => {
     expect((await readStoredData()).tasks).toMatchObject([{ startAt: null }]);
   });
 
+  test('a due that is too close can be moved instead', async () => {
+    const { readStoredData } = await renderApp({ tasks: [{ ...COOK, dueAt: '2027-03-11T11:00' }] });
+    await swipeTask('cook', 'left');
+
+    await press(/^Move the due/);
+    await press(/^Tomorrow/);
+
+    expect((await readStoredData()).tasks).toMatchObject([{ dueAt: '2027-03-12T10:00:00.000Z' }]);
+  });
+
   test('an overdue task gets Reschedule instead', async () => {
     await renderApp({ tasks: [{ ...COOK, dueAt: '2027-03-10' }] });
 
@@ -163,6 +173,15 @@ describe('Later', () => {
       { startAt: '2027-03-01', startAllDay: true },
     ]);
   });
+});
+
+test('a tap on the toast dismisses it', async () => {
+  await renderApp({ tasks: [COOK] });
+  await press('Complete Cook', 'checkbox');
+
+  fireEvent.press(screen.getByText('Done: Cook'));
+
+  expect(screen.queryByText('Done: Cook')).toBeNull();
 });
 
 test('Undo restores the start after a double tap on a Later option', async () => {

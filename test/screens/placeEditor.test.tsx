@@ -229,3 +229,12 @@ test('a slow fix does not replace coordinates that were typed meanwhile', async 
 
   expect(getCoordinateTexts()).toEqual(['48.1', '11.5']);
 });
+
+test('Elsewhere is refused as a name', async () => {
+  await openNewPlace();
+  await enterText('Name', 'elsewhere');
+
+  await press('Save');
+
+  expect(screen.getByText(/^Elsewhere means none of your places/)).toBeOnTheScreen();
+});

@@ -191,6 +191,23 @@ describe('a scheduled block', () => {
     expect(screen.getByText('Scheduled for 11:00')).toBeOnTheScreen();
   });
 
+  test('when cleared takes the start that it filled along', async () => {
+    await openNewTask();
+    await scheduleBlock('Tomorrow');
+
+    await press('Clear schedule');
+
+    expect(screen.getByText('Goes to Inbox')).toBeOnTheScreen();
+  });
+
+  test('after the due gets a warning', async () => {
+    await openTask({ dueAt: '2027-03-11' });
+
+    await scheduleBlock('Tomorrow');
+
+    expect(screen.getByText('Scheduled after it is due')).toBeOnTheScreen();
+  });
+
   test('leaves a start that the user chose', async () => {
     await openTask({ placeId: 'anywhere', startAt: '2027-03-10' });
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import {
   addCalendarDays,
   getDueMs,
+  getNextHour,
   getStartMs,
   isDueBeforeStart,
   toDayKey,
@@ -42,7 +43,7 @@ export function TaskDateSheet({
 
   function getInitialValue(): DateValue | null {
     if (afterMs === undefined) return storedValue;
-    const candidates = [storedValue, addCalendarDays(toDayKey(afterMs), 1)];
+    const candidates = [storedValue, addCalendarDays(toDayKey(afterMs), 1), getNextHour(afterMs)];
     return candidates.find((value) => value !== null && !validateValue(value)) ?? null;
   }
 

@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { formatTime } from '../../domain/dateLabels';
@@ -5,6 +6,7 @@ import { createDateValue } from '../../domain/dates';
 import type { TimeOfDay } from '../../domain/dates';
 import type { DayKey } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { useServices } from '../../hooks/useServices';
 import { selectLabelContext } from '../../store/selectors/deviceSelectors';
 import { Chip } from '../ui/Chip';
@@ -12,7 +14,8 @@ import { ChipRow } from '../ui/ChipRow';
 import { GroupLabel } from '../ui/GroupLabel';
 import { RevealedInput } from '../ui/RevealedInput';
 
-const PRESET_TIMES: TimeOfDay[] = [9, 12, 17].map((hours) => ({ hours, minutes: 0 }));
+const PRESET_HOURS = [9, 12, 17];
+const COMPACT_PRESET_HOURS = [9, 17];
 const DEFAULT_PICKER_TIME: TimeOfDay = { hours: 10, minutes: 0 };
 
 interface TimeInputProps {
@@ -26,12 +29,14 @@ interface TimeInputProps {
 export function TimeInput({ day, time, allowsAllDay, onChange }: TimeInputProps): ReactElement {
   const { TimePicker } = useServices().views;
   const { uses24HourClock } = useAppSelector(selectLabelContext);
+  const presetHours = useIsCompactScreen() ? COMPACT_PRESET_HOURS : PRESET_HOURS;
+  const presetTimes = presetHours.map((hours) => ({ hours, minutes: 0 }));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const toDate = (value: TimeOfDay) => new Date(createDateValue(day, value));
   const formatLabel = (value: TimeOfDay) => formatTime(toDate(value).getTime(), uses24HourClock);
   const selectedLabel = time && formatLabel(time);
-  const isPreset = PRESET_TIMES.map(formatLabel).includes(selectedLabel ?? '');
+  const isPreset = presetTimes.map(formatLabel).includes(selectedLabel ?? '');
   const customLabel = isPreset ? null : selectedLabel;
 
   function selectPreset(preset: TimeOfDay | null): void {
@@ -52,7 +57,7 @@ export function TimeInput({ day, time, allowsAllDay, onChange }: TimeInputProps)
             isStretched
           />
         )}
-        {PRESET_TIMES.map((preset) => (
+        {presetTimes.map((preset) => (
           <Chip
             key={preset.hours}
             role="radio"
@@ -65,6 +70,7 @@ export function TimeInput({ day, time, allowsAllDay, onChange }: TimeInputProps)
         <Chip
           role="radio"
           label={customLabel ?? 'Other'}
+          icon={customLabel ? Pencil : undefined}
           accessibilityLabel={customLabel ? `Other time, ${customLabel}` : 'Other time'}
           isActive={customLabel !== null}
           onPress={() => setIsPickerOpen(true)}

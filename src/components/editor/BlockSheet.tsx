@@ -1,9 +1,7 @@
-import { addHours } from 'date-fns/addHours';
-import { startOfHour } from 'date-fns/startOfHour';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { formatDuration } from '../../domain/dateLabels';
-import { moveToDay, toDayKey, toInstant } from '../../domain/dates';
+import { getNextHour, moveToDay, toDayKey } from '../../domain/dates';
 import { validateBlockMinutes } from '../../domain/taskSchema';
 import type { DateValue, DayKey, Task } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -39,7 +37,7 @@ export function BlockSheet({
   const [isCustom, setIsCustom] = useState(!PRESET_MINUTES.includes(minutes));
   const minutesError = validateBlockMinutes(minutes);
 
-  const nextHour = toInstant(startOfHour(addHours(nowMs, 1)));
+  const nextHour = getNextHour(nowMs);
   const defaultStart = defaultDay === toDayKey(nowMs) ? nextHour : moveToDay(nextHour, defaultDay);
 
   function selectPreset(presetMinutes: number): void {

@@ -3,12 +3,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { formatDateValue } from '../../domain/dateLabels';
-import { formatBlock } from '../../domain/taskLabels';
+import { formatBlock, formatBlockConflict } from '../../domain/taskLabels';
 import { capitalize } from '../../domain/text';
 import type { DateField } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { TaskForm } from '../../hooks/useTaskForm';
 import { selectLabelContext } from '../../store/selectors/deviceSelectors';
+import { Banner } from '../ui/Banner';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { FieldError } from '../ui/FieldError';
@@ -23,6 +24,7 @@ interface TaskDateChipsProps {
 export function TaskDateChips({ form, onOpenInput }: TaskDateChipsProps): ReactElement {
   const labelContext = useAppSelector(selectLabelContext);
   const { startAt, dueAt, scheduledStart, scheduledMinutes } = form.draft;
+  const blockConflict = formatBlockConflict(form.draft);
   const dueError = form.errors.dueAt?.message;
 
   function getChipProps(input: DateInput, name: string, valueLabel: string | null) {
@@ -57,6 +59,7 @@ export function TaskDateChips({ form, onOpenInput }: TaskDateChipsProps): ReactE
         <Chip isStretched icon={CalendarClock} {...getChipProps('block', 'Schedule', blockLabel)} />
       </ChipRow>
       <FieldError message={dueError} />
+      {blockConflict && <Banner tone="warning" message={blockConflict} />}
     </>
   );
 }

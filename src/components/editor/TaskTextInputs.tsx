@@ -54,5 +54,5 @@ export function TaskTextInputs({ form }: { form: TaskForm }): ReactElement {
 const styles = StyleSheet.create({
   input: { textAlignVertical: 'top' },
   title: { paddingTop: 14, paddingBottom: 6, fontFamily: FONT_FAMILIES.semibold },
-  notes: { maxHeight: 220, paddingTop: 6, paddingBottom: 10 },
+  notes: { maxHeight: 132, marginVertical: 4, paddingTop: 2, paddingBottom: 2 },
 });

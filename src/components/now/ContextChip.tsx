@@ -1,20 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getPlaceStyle } from '../../constants/placeStyles';
-import { RADII, TONES } from '../../constants/theme';
+import { MAX_COMPACT_FONT_SCALE, RADII, TONES } from '../../constants/theme';
 import { formatPlaceName } from '../../domain/currentPlace';
-import { truncateText } from '../../domain/text';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { selectCurrentPlace } from '../../store/selectors/placeSelectors';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
-
-// Short enough that the mode stays visible beside the name.
-const MAX_VISIBLE_NAME_LENGTH = 14;
 
 export function ContextChip(): ReactElement {
   const navigation = useNavigation();
@@ -25,13 +21,18 @@ export function ContextChip(): ReactElement {
 
   const { icon, tone } = getPlaceStyle(place);
   const { color, tint } = TONES[tone];
-  const formatLabel = (name: string) =>
-    isLocating && !hasFix && !place ? 'Locating…' : `${name} · ${mode}`;
-  const placeName = formatPlaceName(place);
+  const isPlaceUnknown = isLocating && !hasFix && !place;
+  const name = isPlaceUnknown ? 'Locating…' : formatPlaceName(place);
+  const modeSuffix = isPlaceUnknown ? '' : ` · ${mode}`;
+  const textProps = {
+    variant: 'button',
+    color,
+    maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
+  } as const;
 
   return (
     <Touchable
-      label={formatLabel(placeName)}
+      label={name + modeSuffix}
       accessibilityHint="Changes the current place"
       aria-busy={isLocating}
       onPress={() => navigation.navigate('ContextPicker')}
@@ -42,9 +43,12 @@ export function ContextChip(): ReactElement {
       ) : (
         <Icon icon={icon} size={18} color={color} />
       )}
-      <AppText variant="button" color={color} style={styles.label}>
-        {formatLabel(truncateText(placeName, MAX_VISIBLE_NAME_LENGTH))}
-      </AppText>
+      <View style={styles.label}>
+        <AppText {...textProps} numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+        <AppText {...textProps}>{modeSuffix}</AppText>
+      </View>
       <Icon icon={ChevronDown} size={16} color={color} />
     </Touchable>
   );
@@ -55,12 +59,13 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 7,
+    gap: 6,
     paddingVertical: 6,
-    paddingLeft: 14,
-    paddingRight: 12,
+    paddingLeft: 13,
+    paddingRight: 10,
     borderRadius: RADII.sheet,
   },
   spinner: { width: 18, height: 18 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, flexDirection: 'row' },
+  name: { flexShrink: 1 },
 });

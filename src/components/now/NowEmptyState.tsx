@@ -15,7 +15,7 @@ import { selectHasTasks, selectOpenTasks } from '../../store/selectors/taskSelec
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
-const TITLE = 'Nothing fits here right now';
+const NO_MATCH_MESSAGE = 'Nothing fits here right now';
 
 export function NowEmptyState(): ReactElement {
   const navigation = useNavigation();
@@ -31,8 +31,9 @@ export function NowEmptyState(): ReactElement {
       <EmptyState
         icon={ListPlus}
         tone="accent"
-        title={TITLE}
-        message="Give a task a place or a date, and it shows up here when you can do it."
+        title="No tasks yet"
+        message={NO_MATCH_MESSAGE}
+        detail="A task with a place or a date shows up here when you can do it."
       >
         <Button
           label="Add your first task"
@@ -50,8 +51,9 @@ export function NowEmptyState(): ReactElement {
       <EmptyState
         icon={CheckCheck}
         tone="success"
-        title={TITLE}
-        message="All done. No tasks are waiting."
+        title="All done"
+        message={NO_MATCH_MESSAGE}
+        detail="No tasks are waiting"
       />
     );
   }
@@ -64,7 +66,7 @@ export function NowEmptyState(): ReactElement {
   return (
     <EmptyState
       {...getPlaceStyle(place)}
-      title={TITLE}
+      title={NO_MATCH_MESSAGE}
       message={`${waitingCount} waiting`}
       detail={
         nextTask

@@ -23,7 +23,7 @@ export function LocationStep({ onAllow, onDecline, onBack }: LocationStepProps):
         titleVariant="screenTitle"
         icon={LocateFixed}
         tone="teal"
-        title="A list that moves with you"
+        title="A list that moves with&nbsp;you"
         message="With your location, the right tasks show up as you move between places."
       />
       <CardGroup style={styles.facts}>

@@ -1,6 +1,5 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type { ReactElement } from 'react';
 import { getAlertPlaces } from '../../domain/arrivalAlerts';
@@ -31,12 +30,11 @@ const LIMIT_NOTICE: DialogRequest = {
   cancelLabel: null,
 };
 
-/** The place's alert switch, and what keeps its pin or alert from working. */
+/** The place's alert switch, and what keeps the alert from working. */
 export function ArrivalAlertCard({ form }: { form: PlaceForm }): ReactElement {
   const showDialog = useDialog();
   const alerts = useFeature('alerts');
-  const location = useFeature('location');
-  const blockers = useAppSelector((state) => state.device.featureBlockers);
+  const isBlocked = useAppSelector((state) => state.device.featureBlockers.alerts !== undefined);
   const isOn = form.values.arrivalAlert && form.pin !== null;
 
   async function toggleAlert(): Promise<void> {
@@ -45,31 +43,6 @@ export function ArrivalAlertCard({ form }: { form: PlaceForm }): ReactElement {
     else if (getAlertPlaces(form.otherPlaces).length >= MAX_MONITORED_REGIONS)
       await showDialog(LIMIT_NOTICE);
     else if (await alerts.requestFeature()) form.setField('arrivalAlert', true);
-  }
-
-  function renderHint(): ReactElement | null {
-    if (blockers.alerts) return <FeatureBanner feature="alerts" />;
-    if (!form.pin) return null;
-    if (blockers.location) return <FeatureBanner feature="location" />;
-    if (isOn && !alerts.isEnabled) {
-      return (
-        <Banner
-          tone="neutral"
-          icon={BellOff}
-          message="Arrival alerts are off for all places."
-          action={{ label: 'Switch on', onPress: alerts.requestFeature }}
-        />
-      );
-    }
-    if (location.isEnabled) return null;
-    return (
-      <Banner
-        tone="neutral"
-        icon={LocateOff}
-        message="Location is off, so this pin isn't detected."
-        action={{ label: 'Switch on', onPress: location.requestFeature }}
-      />
-    );
   }
 
   return (
@@ -84,7 +57,15 @@ export function ArrivalAlertCard({ form }: { form: PlaceForm }): ReactElement {
           onToggle={toggleAlert}
         />
       </Card>
-      {renderHint()}
+      <FeatureBanner feature="alerts" />
+      {isOn && !alerts.isEnabled && !isBlocked && (
+        <Banner
+          tone="neutral"
+          icon={BellOff}
+          message="Arrival alerts are off for all places."
+          action={{ label: 'Switch on', onPress: alerts.requestFeature }}
+        />
+      )}
     </>
   );
 }

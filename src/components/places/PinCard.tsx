@@ -1,4 +1,5 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
@@ -11,6 +12,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { CoordinateFields } from './CoordinateFields';
+import { DetectionHint } from './DetectionHint';
 import { PinPreview } from './PinPreview';
 import { RadiusSlider } from './RadiusSlider';
 
@@ -43,7 +45,13 @@ export function PinCard({ form, locatesOnMount }: PinCardProps): ReactElement {
             onPress={requestFix}
           />
           {form.pin && (
-            <Button label="Remove pin" variant="plain" onPress={() => form.setPin(null)} />
+            <Button
+              label="Remove pin"
+              icon={MapPinOff}
+              isIconOnly
+              variant="plain"
+              onPress={() => form.setPin(null)}
+            />
           )}
         </View>
         {failure && (
@@ -53,6 +61,7 @@ export function PinCard({ form, locatesOnMount }: PinCardProps): ReactElement {
             action={failure === 'denied' ? settingsAction : undefined}
           />
         )}
+        {form.pin && !failure && <DetectionHint />}
         <CoordinateFields form={form} />
         <RadiusSlider
           radiusM={form.values.radiusM}

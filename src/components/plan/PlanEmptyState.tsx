@@ -38,7 +38,7 @@ const EMPTY_STATES: Record<PlanView, ComponentProps<typeof EmptyState>> = {
     icon: CheckCheck,
     tone: 'teal',
     title: 'Nothing done lately',
-    message: `Tasks you complete stay here for ${DONE_VISIBLE_DAY_COUNT} days.`,
+    message: `Tasks you completed in the last ${DONE_VISIBLE_DAY_COUNT} days show up here.`,
   },
 };
 

@@ -66,7 +66,7 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
+    alignItems: 'center',
     paddingHorizontal: 12,
     borderRadius: RADII.control,
   },
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   messageRow: {
+    flexBasis: 135,
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
@@ -87,7 +88,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
   },
   message: { flexShrink: 1, paddingVertical: 10 },
-  action: { justifyContent: 'flex-end', marginTop: -16, paddingTop: 16, paddingBottom: 13 },
+  action: { justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
   dismiss: { alignItems: 'center', justifyContent: 'center', marginRight: -12 },
 });

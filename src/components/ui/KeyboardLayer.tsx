@@ -1,9 +1,11 @@
+import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const TOP_CLEARANCE = 12;
+const DOUBLE_TAP_MS = 300;
 
 interface KeyboardLayerProps {
   /** Screen readers skip the area above the content, and use the content's own dismiss control. */
@@ -17,6 +19,13 @@ interface KeyboardLayerProps {
  */
 export function KeyboardLayer({ onPressOutside, children }: KeyboardLayerProps): ReactElement {
   const insets = useSafeAreaInsets();
+  // The second tap of a double tap on the control that opened the content must not close it.
+  const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -26,7 +35,7 @@ export function KeyboardLayer({ onPressOutside, children }: KeyboardLayerProps):
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onPressOutside}
+        onPress={isOpening ? undefined : onPressOutside}
         style={[styles.outside, { minHeight: insets.top + TOP_CLEARANCE }]}
       />
       {children}

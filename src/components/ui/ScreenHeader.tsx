@@ -30,6 +30,6 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps): 
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.page, paddingTop: 10, paddingBottom: SPACING.gap },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 16, minHeight: MIN_TOUCH_SIZE },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: MIN_TOUCH_SIZE },
   controls: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.gap },
 });

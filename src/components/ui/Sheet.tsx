@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -50,6 +50,9 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const height = useSharedValue(UNMEASURED_HEIGHT);
   const scrollRef = useRef<ScrollView>(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight > viewportHeight + 1;
   useBackPress(close);
 
   const dragGesture = Gesture.Pan()
@@ -105,6 +108,8 @@ export function Sheet({
           <ScrollView
             {...scrollEdgeProps}
             ref={scrollRef}
+            onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
@@ -113,7 +118,9 @@ export function Sheet({
               {children}
             </ScrollToEndContext>
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>{footer}</View>
+          )}
         </Animated.View>
       </KeyboardLayer>
     </View>
@@ -150,5 +157,6 @@ const useStyles = createThemedStyles((colors) => ({
   handle: { width: 38, height: 5, borderRadius: 3, backgroundColor: colors.outline, opacity: 0.5 },
   titles: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, paddingVertical: 6 },
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.page, paddingBottom: 4 },
+  dividedFooter: { boxShadow: `0 -1px 0 ${colors.border}, 0 -8px 10px -6px ${colors.scrim}` },
   footer: { gap: SPACING.gap, paddingHorizontal: SPACING.page, paddingTop: SPACING.gap },
 }));

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { use } from 'react';
 import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { RADII, SHADOWS } from '../../constants/theme';
@@ -19,7 +20,7 @@ interface ToastProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Shows the current toast while its screen is focused. */
+/** Shows the current toast while its screen is focused. A tap on the message dismisses it. */
 export function Toast({ showsErrorsOnly = false, style }: ToastProps): ReactElement | null {
   const styles = useStyles();
   const toast = use(CurrentToastContext);
@@ -42,14 +43,21 @@ export function Toast({ showsErrorsOnly = false, style }: ToastProps): ReactElem
       style={[styles.toast, isError && styles.errorToast, style]}
     >
       {isError && <Icon icon={CircleAlert} size={18} color="card" />}
-      <AppText
-        variant="toast"
-        color="card"
-        numberOfLines={isError ? undefined : 2}
-        style={styles.message}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => showToast(null)}
+        style={styles.dismissArea}
       >
-        {message}
-      </AppText>
+        <AppText
+          variant="toast"
+          color="card"
+          numberOfLines={isError ? undefined : 2}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+      </Pressable>
       {action && (
         <Touchable label={action.label} onPress={runAction} style={styles.action}>
           <AppText variant="button" color="card">
@@ -73,6 +81,7 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: SHADOWS.floating,
   },
   errorToast: { backgroundColor: colors.danger },
-  message: { flex: 1, marginVertical: 8 },
+  dismissArea: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  message: { marginVertical: 8 },
   action: { justifyContent: 'center', alignItems: 'flex-end' },
 }));

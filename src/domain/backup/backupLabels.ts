@@ -34,6 +34,6 @@ export function formatRestoreResult({ data, hasDisabledFeature }: RestoreResult)
 /** Fits the two lines of a toast on a narrow phone. */
 export function formatShortRestoreResult(result: RestoreResult): string {
   return result.hasDisabledFeature
-    ? 'Restored. Some features are off.'
+    ? 'Restored. Turn features on in Settings.'
     : formatRestoreResult(result);
 }
