@@ -51,6 +51,7 @@ function SearchResults({ query }: { query: string }): ReactElement {
         item.type === 'task' ? <TaskRow task={item.task} view="status" /> : renderHeader()
       }
       scrollResetKey={query}
+      updatesInstantly
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
@@ -26,6 +26,8 @@ interface AnimatedListProps<Item> {
   header?: ReactElement;
   /** The list returns to its top when this changes. */
   scrollResetKey?: string;
+  /** For items that change with every keystroke, where motion would flicker. */
+  updatesInstantly?: boolean;
 }
 
 const NO_KEYS: ReadonlySet<string> = new Set();
@@ -40,14 +42,17 @@ function getMissingKeys(items: readonly ListItem[], otherItems: readonly ListIte
 }
 
 /**
- * The virtualized list of every screen, with the page margins. Rows slide when `items` changes.
+ * A virtualized list with the page margins. Rows slide when `items` changes.
  * `useHoldRows` delays that, so that a ticked task stays visible and no row moves under the finger.
+ * A list that is not focused keeps its rows too: a hidden tab renders nothing, and the rows behind a
+ * sheet move once the user can see them.
  */
 export function AnimatedList<Item extends ListItem>({
   items,
   renderItem,
   header,
   scrollResetKey,
+  updatesInstantly = false,
 }: AnimatedListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
   const scrollEdgeProps = useScrollEdge();
@@ -59,7 +64,8 @@ export function AnimatedList<Item extends ListItem>({
 
   const [holdCount, setHoldCount] = useState(0);
   const [visibleItems, setVisibleItems] = useState(items);
-  if (holdCount === 0 && visibleItems !== items) setVisibleItems(items);
+  const isFocused = useIsFocused();
+  if (isFocused && holdCount === 0 && visibleItems !== items) setVisibleItems(items);
 
   useEffect(() => {
     if (holdCount === 0) return undefined;
@@ -75,8 +81,8 @@ export function AnimatedList<Item extends ListItem>({
 
   const motion = {
     items: visibleItems,
-    isMoving: settledItems !== visibleItems,
-    leavingKeys: visibleItems === items ? NO_KEYS : getMissingKeys(visibleItems, items),
+    isMoving: !updatesInstantly && settledItems !== visibleItems,
+    leavingKeys: holdCount === 0 ? NO_KEYS : getMissingKeys(visibleItems, items),
   };
 
   return (
