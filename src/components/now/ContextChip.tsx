@@ -47,7 +47,9 @@ export function ContextChip(): ReactElement {
         <AppText {...textProps} numberOfLines={1} style={styles.name}>
           {name}
         </AppText>
-        <AppText {...textProps}>{modeSuffix}</AppText>
+        <AppText {...textProps} style={styles.mode}>
+          {modeSuffix}
+        </AppText>
       </View>
       <Icon icon={ChevronDown} size={16} color={color} />
     </Touchable>
@@ -68,4 +70,5 @@ const styles = StyleSheet.create({
   spinner: { width: 18, height: 18 },
   label: { flexShrink: 1, flexDirection: 'row' },
   name: { flexShrink: 1 },
+  mode: { flexShrink: 0 },
 });

@@ -33,7 +33,7 @@ export function NowEmptyState(): ReactElement {
         tone="accent"
         title="No tasks yet"
         message={NO_MATCH_MESSAGE}
-        detail="A task with a place or a date shows up here when you can do it."
+        detail="Give a task a place or a date to see it here"
       >
         <Button
           label="Add your first task"

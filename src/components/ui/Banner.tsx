@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   messageRow: {
-    flexBasis: 135,
+    flexBasis: 115,
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
