@@ -49,5 +49,9 @@ document.addEventListener(
   { capture: true },
 );
 
+// React Navigation would replace the app's name with the name of the current route.
+const pageTitle = document.title;
+Object.defineProperty(document, 'title', { get: () => pageTitle, set: () => undefined });
+
 void launchApp();
 registerRootComponent(Preview);

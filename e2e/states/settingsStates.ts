@@ -51,7 +51,7 @@ export const SETTINGS_STATES = {
   'approximate-location': (app) =>
     showDenials(app, { isLocationApproximate: true }, 'Alerts need precise location'),
   'registration-failure': (app) =>
-    showDenials(app, { serviceFaults: { alerts: 'error' } }, "couldn't watch"),
+    showDenials(app, { serviceFaults: { alerts: 'error' } }, 'Arrival alerts are off'),
   async 'alert-explanation'(app) {
     await openSettings(app, {});
     await app.press(/^Arrival alerts/, 'switch');

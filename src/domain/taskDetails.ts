@@ -96,7 +96,14 @@ export function getTaskDetails(
       const minutes = Math.ceil((Date.parse(scheduledStart) - taskContext.nowMs) / MINUTE_MS);
       details.push({ kind: 'countdown', text: `in ${formatDuration(minutes)}` });
     }
-    if (view === 'dates' && startAt !== null && getDayKey(startAt) >= (day ?? labelContext.today)) {
+    // An all-day start says nothing more on the day that the task is due.
+    const isStartImplied = startAt === day && task.dueAt !== null && getDayKey(task.dueAt) === day;
+    if (
+      view === 'dates' &&
+      startAt !== null &&
+      !isStartImplied &&
+      getDayKey(startAt) >= (day ?? labelContext.today)
+    ) {
       details.push({ kind: 'start', text: formatListedDate('Starts', startAt, labelContext, day) });
     }
     const dueDetail = getDueDetail(task, taskContext.nowMs, labelContext, day);

@@ -64,8 +64,8 @@ export function LaterScreen({ navigation, route }: RootScreenProps<'Later'>): Re
           <ListRow
             icon={Flag}
             tone="neutral"
-            title="Move the due"
-            subtitle={`It has to start by its due, ${formatDateValue(task.dueAt, labelContext)}`}
+            title="Change due date"
+            subtitle={`Due ${formatDateValue(task.dueAt, labelContext)}, so it can't start later`}
             onPress={() => navigation.replace('Reschedule', { taskIds: [task.id] })}
           />
         </Card>

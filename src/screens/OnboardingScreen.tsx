@@ -27,8 +27,8 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
     else
       openTabs(
         requestsLocation
-          ? 'Location is off. Pick a place on Now.'
-          : 'Tap your place on Now to change it.',
+          ? 'Location is off. Pick your place above.'
+          : 'Tap your place above to change it.',
       );
   }
 

@@ -148,7 +148,7 @@ describe('Later', () => {
     const { readStoredData } = await renderApp({ tasks: [{ ...COOK, dueAt: '2027-03-11T11:00' }] });
     await swipeTask('cook', 'left');
 
-    await press(/^Move the due/);
+    await press(/^Change due date/);
     await press(/^Tomorrow/);
 
     expect((await readStoredData()).tasks).toMatchObject([{ dueAt: '2027-03-12T10:00:00.000Z' }]);

@@ -99,7 +99,7 @@ export function DateSheet({
             label={DAY_SHORTCUT_STYLES[shortcut.id].label}
             icon={isCompact ? undefined : DAY_SHORTCUT_STYLES[shortcut.id].icon}
             onPress={() => selectShortcut(shortcut.day)}
-            isStretched
+            layout="stretched"
           />
         ))}
       </ChipRow>

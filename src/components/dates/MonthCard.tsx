@@ -48,14 +48,14 @@ export function MonthCard({
           label="Previous month"
           icon={ChevronLeft}
           isIconOnly
-          variant="plain"
+          variant="outlined"
           onPress={() => onChangeMonth(addCalendarMonths(month, -1))}
         />
         <Button
           label="Next month"
           icon={ChevronRight}
           isIconOnly
-          variant="plain"
+          variant="outlined"
           onPress={() => onChangeMonth(addCalendarMonths(month, 1))}
         />
       </View>
@@ -98,8 +98,8 @@ export function MonthCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 10, paddingTop: 6, paddingBottom: 10 },
-  header: { flexDirection: 'row', alignItems: 'center' },
+  card: { paddingHorizontal: 10, paddingTop: 10, paddingBottom: 6 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingBottom: 2 },
   title: { flex: 1, paddingLeft: 10 },
   week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingVertical: 4, textAlign: 'center' },

@@ -54,7 +54,7 @@ export function TimeInput({ day, time, allowsAllDay, onChange }: TimeInputProps)
             label="All day"
             isActive={time === null}
             onPress={() => selectPreset(null)}
-            isStretched
+            layout="stretched"
           />
         )}
         {presetTimes.map((preset) => (
@@ -64,7 +64,7 @@ export function TimeInput({ day, time, allowsAllDay, onChange }: TimeInputProps)
             label={formatLabel(preset)}
             isActive={formatLabel(preset) === selectedLabel}
             onPress={() => selectPreset(preset)}
-            isStretched
+            layout="stretched"
           />
         ))}
         <Chip
@@ -74,7 +74,7 @@ export function TimeInput({ day, time, allowsAllDay, onChange }: TimeInputProps)
           accessibilityLabel={customLabel ? `Other time, ${customLabel}` : 'Other time'}
           isActive={customLabel !== null}
           onPress={() => setIsPickerOpen(true)}
-          isStretched
+          layout="stretched"
         />
       </ChipRow>
       {isPickerOpen && (

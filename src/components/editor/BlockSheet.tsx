@@ -5,6 +5,7 @@ import { getNextHour, moveToDay, toDayKey } from '../../domain/dates';
 import { validateBlockMinutes } from '../../domain/taskSchema';
 import type { DateValue, DayKey, Task } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import type { Block } from '../../hooks/useTaskForm';
 import { selectNowMs } from '../../store/selectors/deviceSelectors';
 import { DateSheet } from '../dates/DateSheet';
@@ -15,6 +16,7 @@ import { RevealedInput } from '../ui/RevealedInput';
 import { TextField } from '../ui/TextField';
 
 const PRESET_MINUTES = [15, 30, 60, 120];
+const COMPACT_PRESET_MINUTES = [30, 60, 120];
 const DEFAULT_MINUTES = 60;
 
 interface BlockSheetProps {
@@ -32,9 +34,10 @@ export function BlockSheet({
   onClosed,
 }: BlockSheetProps): ReactElement {
   const nowMs = useAppSelector(selectNowMs);
+  const presets = useIsCompactScreen() ? COMPACT_PRESET_MINUTES : PRESET_MINUTES;
   const [minutesText, setMinutesText] = useState(String(task.scheduledMinutes ?? DEFAULT_MINUTES));
   const minutes = Number(minutesText);
-  const [isCustom, setIsCustom] = useState(!PRESET_MINUTES.includes(minutes));
+  const [isCustom, setIsCustom] = useState(!presets.includes(minutes));
   const minutesError = validateBlockMinutes(minutes);
 
   const nextHour = getNextHour(nowMs);
@@ -62,14 +65,14 @@ export function BlockSheet({
     >
       <GroupLabel>Duration</GroupLabel>
       <ChipRow radioGroupLabel="Duration">
-        {PRESET_MINUTES.map((presetMinutes) => (
+        {presets.map((presetMinutes) => (
           <Chip
             key={presetMinutes}
             role="radio"
             label={formatDuration(presetMinutes)}
             isActive={!isCustom && presetMinutes === minutes}
             onPress={() => selectPreset(presetMinutes)}
-            isStretched
+            layout="stretched"
           />
         ))}
         <Chip
@@ -78,7 +81,7 @@ export function BlockSheet({
           accessibilityLabel="Other duration"
           isActive={isCustom}
           onPress={() => setIsCustom(true)}
-          isStretched
+          layout="stretched"
         />
       </ChipRow>
       {isCustom && (

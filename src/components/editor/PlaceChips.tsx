@@ -34,6 +34,7 @@ export function PlaceChips({ placeId, edgeInset, onSelect }: PlaceChipsProps): R
           <Chip
             key={place.id}
             role="radio"
+            layout="capped"
             label={place.name}
             {...getPlaceStyle(place)}
             isActive={place.id === placeId}

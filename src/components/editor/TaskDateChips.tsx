@@ -46,17 +46,21 @@ export function TaskDateChips({ form, onOpenInput }: TaskDateChipsProps): ReactE
     <>
       <ChipRow>
         <Chip
-          isStretched
+          layout="dense"
           icon={Clock}
           {...getChipProps('startAt', 'Start', startAt && formatDateValue(startAt, labelContext))}
         />
         <Chip
-          isStretched
+          layout="dense"
           icon={Flag}
           tone={dueError ? 'danger' : 'accent'}
           {...getChipProps('dueAt', 'Due', dueAt && formatDateValue(dueAt, labelContext))}
         />
-        <Chip isStretched icon={CalendarClock} {...getChipProps('block', 'Schedule', blockLabel)} />
+        <Chip
+          layout="dense"
+          icon={CalendarClock}
+          {...getChipProps('block', 'Schedule', blockLabel)}
+        />
       </ChipRow>
       <FieldError message={dueError} />
       {blockConflict && <Banner tone="warning" message={blockConflict} />}

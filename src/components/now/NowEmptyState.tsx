@@ -29,6 +29,7 @@ export function NowEmptyState(): ReactElement {
   if (!hasTasks) {
     return (
       <EmptyState
+        isLowered
         icon={ListPlus}
         tone="accent"
         title="No tasks yet"
@@ -49,6 +50,7 @@ export function NowEmptyState(): ReactElement {
   if (!hasOpenTasks) {
     return (
       <EmptyState
+        isLowered
         icon={CheckCheck}
         tone="success"
         title="All done"
@@ -65,6 +67,7 @@ export function NowEmptyState(): ReactElement {
   );
   return (
     <EmptyState
+      isLowered
       {...getPlaceStyle(place)}
       title={NO_MATCH_MESSAGE}
       message={`${waitingCount} waiting`}

@@ -33,7 +33,7 @@ export function PinOffer(): ReactElement {
         <ChipRow>
           {places.slice(0, MAX_OFFERED_PLACES).map((place) => (
             <Chip
-              isStretched
+              layout="stretched"
               key={place.id}
               label={place.name}
               accessibilityLabel={`Pin ${place.name} here`}
@@ -43,7 +43,7 @@ export function PinOffer(): ReactElement {
             />
           ))}
           <Chip
-            isStretched
+            layout="stretched"
             label="New place"
             accessibilityLabel="Pin a new place here"
             icon={Plus}

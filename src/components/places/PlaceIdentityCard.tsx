@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { PLACE_STYLES } from '../../constants/placeStyles';
 import { RADII, SPACING, TONES } from '../../constants/theme';
 import type { PlaceIcon } from '../../domain/types';
@@ -52,29 +52,36 @@ export function PlaceIdentityCard({ form }: { form: PlaceForm }): ReactElement {
         />
       </View>
       <FieldError message={form.errors.name?.message} />
-      <View role="radiogroup" aria-label="Icon" style={styles.icons}>
-        {[...ICON_CHOICES, defaultChoice].map(({ icon, label }) => {
-          const placeStyle = PLACE_STYLES[icon];
-          const isSelected = icon === selectedIcon;
-          const borderColor = isSelected ? colors[TONES[placeStyle.tone].color] : 'transparent';
-          return (
-            <Touchable
-              key={icon}
-              role="radio"
-              label={label}
-              aria-checked={isSelected}
-              onPress={() => form.setField('icon', icon)}
-              style={[styles.iconChoice, { borderColor }]}
-            >
-              <IconCircle
-                icon={placeStyle.icon}
-                tone={isSelected ? placeStyle.tone : 'neutral'}
-                size={38}
-              />
-            </Touchable>
-          );
-        })}
-      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.iconScroller}
+      >
+        <View role="radiogroup" aria-label="Icon" style={styles.icons}>
+          {[...ICON_CHOICES, defaultChoice].map(({ icon, label }) => {
+            const placeStyle = PLACE_STYLES[icon];
+            const isSelected = icon === selectedIcon;
+            const borderColor = isSelected ? colors[TONES[placeStyle.tone].color] : 'transparent';
+            return (
+              <Touchable
+                key={icon}
+                role="radio"
+                label={label}
+                aria-checked={isSelected}
+                onPress={() => form.setField('icon', icon)}
+                style={[styles.iconChoice, { borderColor }]}
+              >
+                <IconCircle
+                  icon={placeStyle.icon}
+                  tone={isSelected ? placeStyle.tone : 'neutral'}
+                  size={38}
+                />
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
     </Card>
   );
 }
@@ -83,7 +90,8 @@ const styles = StyleSheet.create({
   card: { gap: 10, padding: SPACING.card },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   nameInput: { flex: 1, minWidth: 0 },
-  icons: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
+  iconScroller: { marginHorizontal: -SPACING.card },
+  icons: { flexDirection: 'row', gap: 2, paddingHorizontal: SPACING.card },
   iconChoice: {
     alignItems: 'center',
     justifyContent: 'center',

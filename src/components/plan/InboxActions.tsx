@@ -13,21 +13,21 @@ export function InboxActions({ task }: { task: Task }): ReactElement {
   return (
     <ChipRow>
       <Chip
-        isStretched
+        layout="stretched"
         label="Start"
         accessibilityLabel={`Start for ${task.title}`}
         icon={Clock}
         onPress={() => navigation.navigate('TaskDate', { taskId, field: 'startAt' })}
       />
       <Chip
-        isStretched
+        layout="stretched"
         label="Due"
         accessibilityLabel={`Due for ${task.title}`}
         icon={Flag}
         onPress={() => navigation.navigate('TaskDate', { taskId, field: 'dueAt' })}
       />
       <Chip
-        isStretched
+        layout="stretched"
         label="Place"
         accessibilityLabel={`Place for ${task.title}`}
         icon={MapPin}

@@ -43,5 +43,5 @@ const EMPTY_STATES: Record<PlanView, ComponentProps<typeof EmptyState>> = {
 };
 
 export function PlanEmptyState({ view }: { view: PlanView }): ReactElement {
-  return <EmptyState {...EMPTY_STATES[view]} />;
+  return <EmptyState isLowered {...EMPTY_STATES[view]} />;
 }

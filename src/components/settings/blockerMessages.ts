@@ -7,6 +7,5 @@ export const BLOCKER_MESSAGES: Record<FeatureBlocker, string> = {
   notifications: 'Notifications are turned off.',
   calendar: 'Calendar access is off.',
   reminders: 'Reminders access is off.',
-  regionRegistration:
-    "Arrival alerts are off: this phone couldn't watch your places. Check that location services are on.",
+  regionRegistration: 'Arrival alerts are off. Check location services.',
 };

@@ -1,10 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { RADII } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
-import { Icon } from '../ui/Icon';
+import { CheckMark } from '../ui/CheckMark';
 import { Touchable } from '../ui/Touchable';
 
 export const CHECKBOX_COLUMN_WIDTH = 50;
@@ -36,7 +33,6 @@ export function TaskCheckbox({
   isAnimated,
   onPress,
 }: TaskCheckboxProps): ReactElement {
-  const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   return (
     <Touchable
@@ -47,29 +43,25 @@ export function TaskCheckbox({
       style={styles.target}
     >
       {isDone ? (
-        <Animated.View
-          style={[styles.box, styles.doneBox, isAnimated && !isMotionReduced && SPRING_STYLE]}
-        >
-          <Icon icon={Check} size={16} color="card" strokeWidth={3.5} />
+        <Animated.View style={isAnimated && !isMotionReduced && SPRING_STYLE}>
+          <CheckMark isChecked color="success" />
         </Animated.View>
       ) : (
-        <View style={[styles.box, isOverdue && styles.overdueBox]} />
+        <CheckMark
+          isChecked={false}
+          color={isOverdue ? 'danger' : 'outline'}
+          tint={isOverdue ? 'dangerTint' : undefined}
+        />
       )}
     </Touchable>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  target: { justifyContent: 'center', width: CHECKBOX_COLUMN_WIDTH, paddingLeft: 14 },
-  box: {
-    alignItems: 'center',
+const styles = StyleSheet.create({
+  target: {
+    alignItems: 'flex-start',
     justifyContent: 'center',
-    width: 24,
-    height: 24,
-    borderWidth: 2,
-    borderColor: colors.outline,
-    borderRadius: RADII.badge,
+    width: CHECKBOX_COLUMN_WIDTH,
+    paddingLeft: 14,
   },
-  overdueBox: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
-  doneBox: { borderColor: colors.success, backgroundColor: colors.success },
-}));
+});

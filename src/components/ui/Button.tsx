@@ -15,6 +15,7 @@ const VARIANTS = {
   neutral: { background: 'muted', color: 'text' },
   destructive: { background: 'danger', color: 'onAccent' },
   destructiveTinted: { background: 'dangerTint', color: 'danger' },
+  outlined: { background: null, color: 'textSecondary' },
   plain: { background: null, color: 'textSecondary' },
   link: { background: null, color: 'accent' },
   destructiveLink: { background: null, color: 'danger' },
@@ -64,6 +65,7 @@ export function Button({
         styles.button,
         styles[shape],
         background ? { backgroundColor: colors[background] } : styles.unfilled,
+        variant === 'outlined' && { borderWidth: 1, borderColor: colors.border },
         isIconOnly && styles.iconOnly,
         style,
       ]}

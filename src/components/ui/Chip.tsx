@@ -21,8 +21,11 @@ interface ChipProps {
   accessibilityLabel?: string;
   /** Adds a button that removes the chip's value. */
   clearAction?: { label: string; onPress: () => void };
-  /** Shares the width of its row with the other chips. */
-  isStretched?: boolean;
+  /**
+   * `dense` has less padding, `stretched` also shares the width of its row, and `capped` keeps a
+   * long label to one short line.
+   */
+  layout?: 'regular' | 'dense' | 'stretched' | 'capped';
 }
 
 export function Chip({
@@ -34,7 +37,7 @@ export function Chip({
   tone = 'accent',
   accessibilityLabel,
   clearAction,
-  isStretched = false,
+  layout = 'regular',
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -45,7 +48,8 @@ export function Chip({
       style={[
         styles.chip,
         isActive && { backgroundColor: tint, borderColor: tint },
-        isStretched && styles.stretchedChip,
+        layout === 'stretched' && styles.stretchedChip,
+        layout === 'capped' && styles.cappedChip,
       ]}
     >
       <Touchable
@@ -55,12 +59,18 @@ export function Chip({
         onPress={onPress}
         style={[
           styles.content,
-          isStretched && styles.stretchedContent,
+          layout === 'dense' && styles.denseContent,
+          layout === 'stretched' && styles.stretchedContent,
           clearAction && styles.contentBeforeClear,
         ]}
       >
         {icon && <Icon icon={icon} size={16} color={color} />}
-        <AppText variant="control" color={color} style={styles.label}>
+        <AppText
+          variant="control"
+          color={color}
+          numberOfLines={layout === 'capped' ? 1 : undefined}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </Touchable>
@@ -93,6 +103,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 11,
   },
   stretchedChip: { flexGrow: 1 },
+  cappedChip: { maxWidth: 220 },
+  denseContent: { gap: 5, paddingHorizontal: 9 },
   stretchedContent: { gap: 5, paddingHorizontal: 7 },
   contentBeforeClear: { paddingRight: 0 },
   label: { flexShrink: 1 },

@@ -13,6 +13,8 @@ interface EmptyStateProps {
   titleVariant?: 'heading' | 'screenTitle';
   message: string;
   detail?: string;
+  /** Moves it toward the middle of a tab that holds little else. */
+  isLowered?: boolean;
   /** The buttons that say what to do next. */
   children?: ReactNode;
 }
@@ -24,11 +26,18 @@ export function EmptyState({
   titleVariant = 'heading',
   message,
   detail,
+  isLowered = false,
   children,
 }: EmptyStateProps): ReactElement {
   const isCompact = useIsCompactScreen();
   return (
-    <View style={[styles.container, isCompact && styles.compactContainer]}>
+    <View
+      style={[
+        styles.container,
+        isCompact && styles.compactContainer,
+        isLowered && { marginTop: isCompact ? 12 : 36 },
+      ]}
+    >
       <Emblem icon={icon} tone={tone} />
       <AppText role="heading" variant={titleVariant} style={[styles.text, styles.title]}>
         {title}

@@ -1,13 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import type { ColorName, Tone } from '../../constants/theme';
 import { AppText } from './AppText';
+import { CheckMark } from './CheckMark';
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Touchable } from './Touchable';
@@ -45,13 +44,7 @@ export function ListRow({
 }: ListRowProps & Leading): ReactElement {
   function renderDefaultTrailing(): ReactNode {
     if (role === 'checkbox') {
-      return (
-        <Icon
-          icon={isChecked ? SquareCheck : Square}
-          size={24}
-          color={isChecked ? 'accent' : 'outline'}
-        />
-      );
+      return <CheckMark isChecked={isChecked === true} color={isChecked ? 'accent' : 'outline'} />;
     }
     if (isChecked) return <Icon icon={Check} size={22} color="accent" strokeWidth={2.5} />;
     return onPress && role === 'button' && <Icon icon={ChevronRight} size={18} />;

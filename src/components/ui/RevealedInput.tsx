@@ -1,6 +1,6 @@
 import { createContext, use, useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 export const ScrollToEndContext = createContext<() => void>(() => undefined);
 
@@ -13,5 +13,13 @@ export function RevealedInput({ children }: { children: ReactNode }): ReactEleme
     return () => subscription.remove();
   }, [scrollToEnd]);
 
-  return <View onLayout={scrollToEnd}>{children}</View>;
+  return (
+    <View onLayout={scrollToEnd} style={styles.input}>
+      {children}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  input: { paddingTop: 8, paddingBottom: 12 },
+});

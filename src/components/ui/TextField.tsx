@@ -15,7 +15,7 @@ export function TextField({ error, style, ...props }: TextFieldProps): ReactElem
   const styles = useStyles();
   return (
     <View style={[styles.field, style]}>
-      <AppText aria-hidden variant="label" color="textSecondary">
+      <AppText aria-hidden variant="label" color="textSecondary" style={styles.label}>
         {props.label}
       </AppText>
       <AppTextInput style={[styles.input, error !== undefined && styles.invalidInput]} {...props} />
@@ -26,6 +26,7 @@ export function TextField({ error, style, ...props }: TextFieldProps): ReactElem
 
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: 6 },
+  label: { paddingHorizontal: 4 },
   input: {
     paddingHorizontal: 12,
     borderWidth: 1,
