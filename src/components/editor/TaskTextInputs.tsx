@@ -42,7 +42,7 @@ export function TaskTextInputs({ form }: { form: TaskForm }): ReactElement {
             value={field.value}
             onChangeText={field.onChange}
             multiline
-            style={[styles.input, styles.notes]}
+            style={[styles.input, styles.notes, form.errors.title && styles.notesBelowError]}
           />
         )}
       />
@@ -54,5 +54,6 @@ export function TaskTextInputs({ form }: { form: TaskForm }): ReactElement {
 const styles = StyleSheet.create({
   input: { textAlignVertical: 'top' },
   title: { paddingTop: 14, paddingBottom: 6, fontFamily: FONT_FAMILIES.semibold },
+  notesBelowError: { marginTop: 12 },
   notes: { maxHeight: 132, marginVertical: 4, paddingTop: 2, paddingBottom: 2 },
 });

@@ -33,8 +33,8 @@ export function NowEmptyState(): ReactElement {
         icon={ListPlus}
         tone="accent"
         title="No tasks yet"
-        message={NO_MATCH_MESSAGE}
-        detail="Give a task a place or a date to see it here"
+        message="Give a task a place or a date to see it here"
+        detail={NO_MATCH_MESSAGE}
       >
         <Button
           label="Add your first task"

@@ -70,5 +70,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: SPACING.card,
     paddingRight: 4,
   },
-  captionText: { flex: 1 },
+  captionText: { flex: 1, paddingVertical: SPACING.gap },
 }));

@@ -65,7 +65,7 @@ export function PlaceRow({ place }: { place: Place }): ReactElement {
                 color={areAlertsEnabled ? 'accent' : 'textSecondary'}
               />
             )}
-            {isEditable && !(isCompact && isCurrent) && <Icon icon={ChevronRight} size={18} />}
+            {isEditable && <Icon icon={ChevronRight} size={18} />}
           </View>
         }
       />
