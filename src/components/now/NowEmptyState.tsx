@@ -33,7 +33,7 @@ export function NowEmptyState(): ReactElement {
         icon={ListPlus}
         tone="accent"
         title="No tasks yet"
-        message="Give a task a place or a date to see it here"
+        message="Give one a place or a date to see it"
         detail={NO_MATCH_MESSAGE}
       >
         <Button

@@ -54,7 +54,7 @@ export function PlaceRow({ place }: { place: Place }): ReactElement {
           isEditable ? () => navigation.navigate('PlaceEditor', { placeId: place.id }) : undefined
         }
         trailing={
-          <View style={styles.status}>
+          <View style={[styles.status, isCompact && styles.stackedStatus]}>
             {isCurrent && (
               <Tag text="Here" tone="success" icon={isCompact ? undefined : LocateFixed} />
             )}
@@ -76,4 +76,6 @@ export function PlaceRow({ place }: { place: Place }): ReactElement {
 const styles = StyleSheet.create({
   card: { paddingVertical: 3 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // Wraps the icons under the tag, which leaves the text its width on a narrow phone.
+  stackedStatus: { flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: 60, rowGap: 2 },
 });
